@@ -1,0 +1,7 @@
+export * from './blanks.ts';
+export * from './limits.ts';
+export * from './ranking.ts';
+export * from './text.ts';
+export * from './vocabulary.ts';
+// Types only: the schemas themselves are at `@reply-coach/core/schemas`, which keeps zod off the phone.
+export type * from './schemas/index.ts';

@@ -1,0 +1,23 @@
+// In Unicode mode a surrogate class matches only halves that have no partner.
+const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+const VISIBLE = /[^\s\p{Cf}\p{Cc}]/u;
+
+/** Makes any text safe to store and compare. Text with nothing visible in it becomes empty. */
+export function cleanText(text: string): string {
+  const cleaned = text
+    .replace(LONE_SURROGATE, '')
+    .replaceAll('\0', '')
+    .replace(/\r\n?/g, '\n')
+    .normalize('NFC')
+    .trim();
+  return VISIBLE.test(cleaned) ? cleaned : '';
+}
+
+/** Counts code points, so that the app and the server agree on what an emoji costs. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function transcriptLength(turns: readonly { text: string }[]): number {
+  return turns.reduce((total, turn) => total + countCharacters(turn.text), 0);
+}
