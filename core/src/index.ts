@@ -1,6 +1,9 @@
 export * from './blanks.ts';
+export * from './conversation/keepNewest.ts';
+export * from './conversation/types.ts';
 export * from './limits.ts';
 export * from './ranking.ts';
+export * from './signals.ts';
 export * from './text.ts';
 export * from './vocabulary.ts';
 // Types only: the schemas themselves are at `@reply-coach/core/schemas`, which keeps zod off the phone.
