@@ -1,0 +1,4 @@
+import { profileRoutes } from '../features/profile/routes.ts';
+import type { FeatureRoutes } from './feature.ts';
+
+export const FEATURES: FeatureRoutes[] = [profileRoutes];

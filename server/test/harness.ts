@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import type { ProfileInput } from '@reply-coach/core';
+import { addYears } from 'date-fns/addYears';
+import type { OpenDatabase } from '../src/db/database.ts';
+import type { Dependencies, SignInMail } from '../src/dependencies.ts';
+import { startSession } from '../src/features/auth/sessions.ts';
+import { saveEntitlement } from '../src/features/billing/queries.ts';
+import { buildServer } from '../src/http/server.ts';
+import { type Environment, readSettings } from '../src/settings.ts';
+import { apiClient } from './client.ts';
+import { openTestDatabase } from './database.ts';
+
+export const PROFILE: ProfileInput = {
+  displayName: 'Jordan',
+  gender: 'man',
+  interestedIn: 'women',
+  age: 29,
+  goal: 'relationship',
+  voiceSamples: ['haha ok that is fair', 'tacos on thursday?'],
+  coachName: 'Milo',
+  timeZone: 'UTC',
+  aiConsent: true,
+};
+
+/** Follows real time until a test moves it. */
+function testClock() {
+  let offset = 0;
+  return {
+    now: () => new Date(Date.now() + offset),
+    set: (time: Date | string) => void (offset = new Date(time).getTime() - Date.now()),
+    advance: (milliseconds: number) => void (offset += milliseconds),
+    reset: () => void (offset = 0),
+  };
+}
+
+/**
+ * The real server on a free port, with a database of its own unless one is given.
+ * Start it in `beforeAll`, close it in `afterAll`, and give each test a new user.
+ */
+export async function startTestServer(environment: Environment = {}, shared?: Pick<OpenDatabase, 'db'>) {
+  const database = shared ? { db: shared.db, close: async () => {} } : await openTestDatabase();
+  const { db } = database;
+  const clock = testClock();
+  const mails: SignInMail[] = [];
+  const logs: string[] = [];
+  const dependencies: Dependencies = {
+    settings: readSettings({ AI_BASE_URL: 'http://model.invalid/v1', AI_MODEL: 'test', ...environment }),
+    db,
+    mailer: { printsInTerminal: false, send: async (mail) => void mails.push(mail) },
+    now: clock.now,
+  };
+  const server = await buildServer(dependencies, { logStream: { write: (line) => logs.push(line) } });
+  const url = await server.listen({ port: 0, host: '127.0.0.1' });
+
+  /** A new user who has not been through onboarding. */
+  async function signIn(email = `${randomUUID()}@example.com`) {
+    const { sessionToken, userId } = await startSession(dependencies, { provider: 'email', subject: email });
+    return { ...apiClient(url, sessionToken), id: userId, email, token: sessionToken };
+  }
+
+  /** A new user, signed in and onboarded. */
+  async function newUser({
+    premium = false,
+    ...answers
+  }: Partial<ProfileInput> & { premium?: boolean } = {}) {
+    const user = await signIn();
+    const { status, body } = await user.put('/profile', { ...PROFILE, ...answers });
+    if (status !== 200) throw new Error(`Onboarding failed: ${body.message}`);
+    if (premium) {
+      const expiresAt = addYears(clock.now(), 1);
+      await saveEntitlement(db, { userId: user.id, plan: 'yearly', inTrial: false, expiresAt });
+    }
+    return user;
+  }
+
+  async function close() {
+    await server.close();
+    await database.close();
+  }
+
+  return { url, db, dependencies, clock, mails, logs, anonymous: apiClient(url), signIn, newUser, close };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['newUser']>>;
