@@ -1,0 +1,75 @@
+import type { Turn } from '../schemas/index.ts';
+import { type Bubble, bubblesOf, isSmallPrint } from './bubbles.ts';
+import { frameOf, isWholeScreen } from './frame.ts';
+import { leanOf, middleOf, type RecognisedPage, widthOf } from './page.ts';
+import { isLegible, rowsOf } from './rows.ts';
+import { type TextLine, textLineOf } from './textLines.ts';
+import { bodySizeOf } from './typeSize.ts';
+import { CLOCK } from './wording.ts';
+
+export interface PageReading {
+  turns: Turn[];
+  name?: string;
+}
+
+// In page widths. The match's text starts near the left edge, or after an avatar.
+const FURTHEST_LEFT_COLUMN = 0.22;
+const CENTRED = 0.025;
+const WIDEST_BUBBLE_TEXT = 0.84;
+
+/** Where the match's messages start. A wide bubble may lean either way, but its left edge tells. */
+function leftColumnOf(bubbles: Bubble[], page: RecognisedPage): number {
+  const starts = bubbles
+    .filter((bubble) => bubble.left < page.width * FURTHEST_LEFT_COLUMN && leanOf(bubble, page) < 0)
+    .map((bubble) => bubble.left);
+  const company = (start: number): number =>
+    starts.filter((other) => Math.abs(other - start) < page.width / 100).length;
+  return starts.sort((a, b) => company(b) - company(a) || a - b)[0] ?? -Infinity;
+}
+
+/** Undefined for centred text, which is the app speaking. */
+function speakerOf(bubble: Bubble, column: number, page: RecognisedPage): Turn['speaker'] | undefined {
+  if (Math.abs(bubble.left - column) < page.width * 0.015) return 'them';
+  if (bubble.lines.every((line) => !line.hasTime && Math.abs(leanOf(line, page)) < CENTRED)) return undefined;
+  const startsLeft = bubble.left < Math.max(page.width * FURTHEST_LEFT_COLUMN, column + page.width * 0.07);
+  const lean = leanOf(bubble, page);
+  return lean < -0.1 || (startsLeft && lean < -CENTRED) ? 'them' : 'me';
+}
+
+/** Articles fill the width, and settings pair labels with values. */
+function isDocument(lines: TextLine[], page: RecognisedPage): boolean {
+  const odd = lines.filter((line) => line.hasNeighbour || widthOf(line) > page.width * WIDEST_BUBBLE_TEXT);
+  return odd.length > 1 && odd.length > lines.length / 4;
+}
+
+/** The turns in one picture; none when it shows no chat. */
+export function readPage(page: RecognisedPage): PageReading {
+  const { rows, name, draftBelow, hasInput } = frameOf(rowsOf(page), page);
+  const phrases = rows.flatMap((row) => row.phrases).filter(isLegible);
+  const offCentre = phrases.filter(
+    (phrase) => Math.abs(leanOf(phrase, page)) > CENTRED && !/^\d/.test(phrase.text),
+  );
+  const bodySize = bodySizeOf(offCentre.length > 0 ? offCentre : phrases);
+  const lines = rows.flatMap((row) => textLineOf(row, bodySize) ?? []);
+
+  const bubbles = bubblesOf(lines, bodySize, name);
+  const lowest = bubbles.at(-1);
+  const isDraft =
+    lowest && lowest.left < page.width * 0.3 && lowest.lines.some((line) => middleOf(line) > draftBelow);
+  if (isDraft) bubbles.pop();
+
+  const column = leftColumnOf(bubbles, page);
+  const turns = bubbles.flatMap((bubble) => {
+    const speaker = speakerOf(bubble, column, page);
+    return speaker ? { speaker, text: bubble.lines.map((line) => line.text).join(' ') } : [];
+  });
+
+  // Text down the left alone could be any list, unless something else says chat or the user cropped to it.
+  const isChat =
+    hasInput ||
+    turns.some((turn) => turn.speaker === 'me') ||
+    lines.some((line) => line.hasTime || (isSmallPrint(line, bodySize) && CLOCK.test(line.text))) ||
+    !isWholeScreen(page);
+  const hasWords = turns.some((turn) => /\p{L}{2}/u.test(turn.text));
+  return isChat && hasWords && !isDocument(lines, page) ? { turns, name } : { turns: [] };
+}
