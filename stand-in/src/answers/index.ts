@@ -1,0 +1,14 @@
+import { answerAnalyse } from './analyse.ts';
+import { answerGenerate } from './generate.ts';
+
+/** By the `task` that the server names in its user message. */
+const ANSWERS = new Map<unknown, (data: never) => object>([
+  ['generate', answerGenerate],
+  ['analyse', answerAnalyse],
+]);
+
+export function answerTo(userMessage: string): string {
+  const data = userMessage.startsWith('{') ? (JSON.parse(userMessage) as { task?: unknown }) : {};
+  const answer = ANSWERS.get(data.task);
+  return answer ? JSON.stringify(answer(data as never)) : 'This is the stand-in, not an AI model.';
+}
