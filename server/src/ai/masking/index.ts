@@ -1,38 +1,67 @@
+import * as core from '@reply-coach/core';
+import { findAddresses } from './addresses.ts';
 import { findContacts } from './contacts.ts';
+import { NameBook, type People } from './nameBook.ts';
 import { TokenTable } from './tokens.ts';
+import { splitWords } from './words.ts';
 
+export type { People } from './nameBook.ts';
 export { MASK_RULE } from './tokens.ts';
 
-export interface People {
-  userName: string;
-  matchAlias?: string | null;
-  names?: readonly string[];
-}
-
 export interface Masker {
+  /** A copy of a JSON value with private details in its strings replaced by tokens. Keys are left alone. */
   mask<T>(data: T): T;
+  /** Puts the details back. Null if the text holds a token that was never issued. */
   unmask(text: string): string | null;
 }
 
-export function createMasker({ userName, names = [] }: People): Masker {
+/** Values that the server itself puts in a prompt. They must arrive whole even if someone is named "Me". */
+const VOCABULARY = new Set<string>([
+  ...core.SPEAKERS,
+  ...core.GOALS,
+  ...core.INTERESTED_IN,
+  ...core.STYLES,
+  ...core.STANCES,
+  ...core.INTERESTS,
+  ...core.TRENDS,
+  ...core.FLAGS,
+  ...core.NEXT_MOVES,
+  ...core.TIMINGS,
+  core.MEDIA_TURN,
+]);
+const ISO_TIME = /^\d{4}-\d\d-\d\d(?:T[\d:.]{5,15}(?:Z|[+-]\d\d:\d\d)?)?$/;
+
+function mapStrings(value: unknown, change: (text: string) => string): unknown {
+  if (typeof value === 'string') return VOCABULARY.has(value) || ISO_TIME.test(value) ? value : change(value);
+  if (Array.isArray(value)) return value.map((item) => mapStrings(item, change));
+  if (value === null || typeof value !== 'object' || value instanceof Date) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, mapStrings(item, change)]));
+}
+
+/** One masker serves one request: its tokens mean nothing to another. */
+export function createMasker(people: People): Masker {
+  const names = new NameBook(people);
   const tokens = new TokenTable();
-  const wordsOf = (name: string): string[] => name.toLowerCase().split(' ');
-  const own = wordsOf(userName);
-  const all = [...own, ...names.flatMap(wordsOf)];
-  const hide = (text: string): string =>
-    tokens.hide(text, [
-      ...findContacts(text),
-      ...[...text.matchAll(/\p{L}+/gu)]
-        .filter(([word]) => all.includes(word.toLowerCase()))
-        .map(({ 0: word, index }) => ({
-          start: index,
-          end: index + word.length,
-          kind: own.includes(word.toLowerCase()) ? ('USER' as const) : ('NAME' as const),
-        })),
-    ]);
+
   return {
-    mask: <T>(data: T) =>
-      JSON.parse(JSON.stringify(data), (_, value) => (typeof value === 'string' ? hide(value) : value)) as T,
+    mask<T>(data: T): T {
+      // Everything is read before anything is hidden, so a name learnt in the last string is hidden in the first.
+      const wordsOf = new Map<string, ReturnType<typeof splitWords>>();
+      mapStrings(data, (text) => {
+        wordsOf.set(text, splitWords(text));
+        return text;
+      });
+      for (const [text, words] of wordsOf) names.learn(text, words);
+      for (const words of wordsOf.values()) names.learnRelated(words);
+
+      return mapStrings(data, (text) =>
+        tokens.hide(text, [
+          ...findContacts(text),
+          ...findAddresses(text),
+          ...names.find(text, wordsOf.get(text) ?? []),
+        ]),
+      ) as T;
+    },
     unmask: (text) => tokens.restore(text),
   };
 }
