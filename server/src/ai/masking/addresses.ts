@@ -42,7 +42,8 @@ const DETECTORS: Detector[] = [
   address(raw`\b${anyOf(RESIDENCE)} (?<secret>${NUMBER}${ENGLISH_NAME} ${ANY_TYPE})${END}`),
   // "12 rue des Trois Frères": past its first word, only capitals show where the name ends.
   {
-    ...address(''),
+    kind: 'ADDRESS',
+    hint: /\d,? \p{L}/u,
     pattern: new RegExp(
       raw`${NUMBER}(?: bis| ter)?,? (?:[Rr]ue|[Aa]venue|av\.|[Bb]oulevard|bd|[Ii]mpasse|[Aa]llée|[Cc]hemin|[Qq]uai|[Pp]lace(?= d[eu]| \p{Lu}))` +
         raw`${LINKING_WORDS} \p{L}[\p{L}'’-]{0,30}(?:${LINKING_WORDS} \p{Lu}[\p{L}'’-]{0,24}){0,3}`,
@@ -60,6 +61,9 @@ const DETECTORS: Detector[] = [
     /^\p{Lu}\S+ \p{Lu}| stra?/u.test(found),
   ),
   address(raw`${START}${anyOf(UNITS)} ?#?\d{1,4}[a-z]?${END}${NOT_A_TIME}(?! (?:years?|months?|days?)\b)`),
+  address(raw`\b(?:p\.? ?o\.? box \d{1,6}|${NUMBER} broadway(?! (?:shows?|tickets?)))\b`),
+  // "Am Alten Hafen 3, 28195 Bremen": the postcode gives it away.
+  address(raw`${START}(?:${NAME_WORD} ){1,3}\d{1,3}[a-z]?, \d{5}(?= \p{L})`),
   // British and Canadian postcodes come down to a few doors.
   address(raw`\b(?:[a-z]{1,2}\d[a-z\d]? \d(?![ap]m|st|nd|rd|th)[a-z]{2}|[a-z]\d[a-z] \d[a-z]\d)\b`),
 ];

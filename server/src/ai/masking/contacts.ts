@@ -56,7 +56,7 @@ const HOST = raw`(?<![\w.@-])(?:[a-z\d][\w-]{0,62}\.){1,4}`;
 const LINK = raw`\b(?:https?://|www\.)${PATH}|${HOST}(?:[a-z]{2,10}/${PATH}|${anyOf(DOMAIN_ENDINGS)}(?![\p{L}\d'’]))`;
 
 const DIGIT_GROUP = raw`(?:\(\+?\p{Nd}{1,5}\)|\p{Nd}{1,15})`;
-const PHONE_GAP = raw`(?:[\p{Zs}]?[\p{Pd}./][\p{Zs}]?|\p{Zs}{1,2}|(?<=\))|(?=\())`;
+const PHONE_GAP = raw`(?:\p{Zs}?[\p{Pd}/]\p{Zs}?|\.|\p{Zs}{1,2}|(?<=\))|(?=\())`;
 const PHONE = raw`(?<![\p{Nd}$£€¥₹])(?<![$£€¥₹] |\d:(?=\d\d\b))(?:[+＋] ?)?${DIGIT_GROUP}(?:${PHONE_GAP}${DIGIT_GROUP}){0,14}(?!\p{Nd}|(?<!\d{3})(?::\d\d|[ap]m\b))`;
 
 const DATE =
@@ -93,8 +93,8 @@ function isSpeltPhone(found: string): boolean {
 }
 
 const PLATFORM = anyOf(PLATFORMS);
-const HANDLE_AFTER_PLATFORM = raw`\b${PLATFORM}(?:['’]?s)?(?: (?:name|id|tag|handle|username))?(?<link> ?[:=→] ?| ${anyOf(IS)}:? |(?:[?,]| -)? (?:(?:it['’]?s|i['’]?m|at|as|@) )?)(?!${PLATFORM}\b)(?<secret>\$?${HANDLE})`;
-const HANDLE_BEFORE_PLATFORM = raw`(?<![\w.\-])(?<secret>\w[\w.\-]{2,38}) (?:on|en|no|sur|auf|su|op) ${PLATFORM}\b`;
+const HANDLE_AFTER_PLATFORM = raw`\b${PLATFORM}(?: (?:name|id|tag|handle|username))?(?<link> ?[:=→] ?|['’]?s | ${anyOf(IS)}:? |(?:[?,]| -)? (?:(?:it['’]?s|i['’]?m|at|as|@) )?)(?!${PLATFORM}\b)(?<secret>\$?${HANDLE})`;
+const HANDLE_BEFORE_PLATFORM = raw`(?<![\w.\-])(?<claim>(?:it['’]?s|i['’]?m) )?(?<secret>\w[\w.\-]{2,38}) (?:on|en|no|sur|auf|su|op) ${PLATFORM}\b`;
 
 /** Letters joined by digits, dots or underscores, as no word or time is. */
 function isHandleShaped(found: string): boolean {
@@ -164,7 +164,8 @@ const DETECTORS: Detector[] = [
     kind: 'HANDLE',
     hint: PLATFORM_HINT,
     pattern: new RegExp(HANDLE_BEFORE_PLATFORM, 'gi'),
-    accept: isHandleShaped,
+    accept: (found, { groups }) =>
+      isHandleShaped(found) || (groups?.claim !== undefined && !looksEveryday(fold(found))),
   },
 ];
 

@@ -39,7 +39,7 @@ export function findSpeakerLabels(text: string, isKnown: (key: string) => boolea
 
       const capitals = words.every((word) => word.capitalised || PARTICLES.has(word.key));
       const nameLike = (word: Word): boolean => isGivenName(word.key) || !looksEveryday(word.key);
-      if (capitals) return nameLike(first) || inChat || count > 1;
+      if (capitals) return nameLike(first) || count > 1 || (inChat && labels.length === 2);
       if (count > 1) return nameLike(first) || (inChat && words.length === 1);
       if (words.length === 1) return nameLike(first);
       return words.length === 2 && isGivenName(first.key) && words.every(nameLike);

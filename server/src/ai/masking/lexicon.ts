@@ -19,11 +19,29 @@ const ENGLISH = new Set(
 );
 
 /** Endings of words that describe, on a stem too long for "Brian" or "Ewing". */
-const DESCRIBING = /^.{4,}(?:ing|ish|ese|[inr]ian|ican|ist|ous|less|ful|able|ic|ed)$/;
+const NATIONALITY = /^.{4,}(?:ish|ese|ian|ican|ist)$/;
+const ADJECTIVE = /^.{4,}(?:ing|ous|less|ful|able|[tg]ic|sexual|ed)$/;
+
+/** Russian, Ukrainian and Greek names change their ending with their case. */
+const CASE_ENDING = /(?<=^[\p{sc=Cyrillic}\p{sc=Greek}]{3,20}?)(?:[ое][июм]|[аяеуюыиіоь]|[αηο]σ?|ου|ε)$/u;
+
+const POLISH_ENDING = /(?<=.{4})(?:owi|em|u|a)$/;
 
 /** What "sooo", "freeee" and "priyaaa" may be without the drawl. */
-export function undrawled(key: string): string[] {
+function undrawled(key: string): string[] {
   return [key.replace(/(.)\1{2,}|(.)\2$/gu, '$1$2'), key.replace(/(.)\1{2,}/gu, '$1$1')];
+}
+
+export function stemOf(key: string): string {
+  return key.charCodeAt(0) > 0x36f ? key.replace(CASE_ENDING, '') : key;
+}
+
+/** The names that "Katrins", "priyaaa", "Анну" or "Łukaszu" could be a form of. */
+export function uninflected(key: string, capitalised: boolean): string[] {
+  const bases = key.at(-1) === key.at(-2) ? undrawled(key) : [stemOf(key)];
+  if (key.length > 3 && key.endsWith('s')) bases.push(key.slice(0, -1));
+  if (capitalised) bases.push(key.replace(POLISH_ENDING, ''));
+  return bases;
 }
 
 export function isGivenName(key: string): boolean {
@@ -41,10 +59,16 @@ export function isEverydayWord(key: string): boolean {
   return WORD_NAMES.has(key) || (!GIVEN_NAMES.has(key) && (ENGLISH.has(key) || isNeverName(key)));
 }
 
+/** Whether a word written with a capital is still likely to be no name: "Nigerian", but not "Khaled". */
+export function explainsCapital(key: string): boolean {
+  return NATIONALITY.test(key) || isEverydayWord(key);
+}
+
 /** Like `isEverydayWord`, but also for drawled, hyphenated and coined words. */
 export function looksEveryday(key: string): boolean {
   return (
-    DESCRIBING.test(key) ||
+    NATIONALITY.test(key) ||
+    ADJECTIVE.test(key) ||
     [key, ...undrawled(key), key.replace(/in$/, 'ing')].some(isEverydayWord) ||
     (key.includes('-') && key.split('-').some((part) => part.length > 2 && isEverydayWord(part)))
   );

@@ -1,6 +1,7 @@
-import { findIntroducedNames, surnameAfter } from './introductions.ts';
+import { findIntroducedNames } from './introductions.ts';
 import { findSpeakerLabels, isRole } from './labels.ts';
-import { isEverydayWord, isGivenName, isNeverName, undrawled } from './lexicon.ts';
+import { isEverydayWord, isGivenName, isNeverName, stemOf, uninflected } from './lexicon.ts';
+import { surnameAfter } from './nameRules.ts';
 import { isOrdinaryUse } from './ordinaryUse.ts';
 import type { Span } from './tokens.ts';
 import { UNSPACED_INTRODUCTION } from './wording/cues.ts';
@@ -27,8 +28,6 @@ interface Name {
 const ATTACHED = new RegExp(String.raw`[${UNSPACED}]+|[\p{sc=Arabic}\p{sc=Hebrew}]{3,}`, 'gu');
 /** Caps the substring searches that one text can cause. */
 const MAX_LITERALS = 100;
-/** Russian, Ukrainian and Greek names change their ending with their case. */
-const CASE_ENDING = /(?<=^[\p{sc=Cyrillic}\p{sc=Greek}]{3,20}?)(?:[ое][июм]|[аяеуюыиіоь]|[αηο]σ?|ου|ε)$/u;
 
 /** The names that one request has shown so far, and where they stand in a text. */
 export class NameBook {
@@ -119,19 +118,13 @@ export class NameBook {
     return endsOtherName ? undefined : name;
   }
 
-  #lookUp({ key, text }: Word): Name | undefined {
+  #lookUp({ key, text, capitalised }: Word): Name | undefined {
     const exact = this.#names.get(key);
     if (exact) return exact.onlyAs === undefined || exact.onlyAs === text ? exact : undefined;
-    // "Katrins", "priyaaa", "Анну"
-    const bent =
-      (key.endsWith('s') && key.length > 3 ? this.#names.get(key.slice(0, -1)) : undefined) ??
-      (key.at(-1) === key.at(-2)
-        ? undrawled(key)
-            .map((short) => this.#names.get(short))
-            .find(Boolean)
-        : undefined) ??
-      (key > '\u036F' ? this.#names.get(key.replace(CASE_ENDING, '')) : undefined);
-    return bent && bent.onlyAs === undefined && !isEverydayWord(key) ? bent : undefined;
+    const bent = uninflected(key, capitalised)
+      .map((base) => this.#names.get(base))
+      .find(Boolean);
+    return bent && bent.onlyAs === undefined && !isEverydayWord(key) && !isGivenName(key) ? bent : undefined;
   }
 
   #addFullName(fullName: string, kind: Name['kind']): void {
@@ -177,7 +170,7 @@ export class NameBook {
     this.#names.set(key, name);
 
     const spellings = [
-      key.replace(CASE_ENDING, ''),
+      stemOf(key),
       key.replaceAll('-', ''),
       fold(text.replace(/[äöü]/gi, '$&e')),
       ...parts.map((part) => part.key).filter((part) => part.length > 2 || isGivenName(part)),

@@ -21,7 +21,7 @@ export function isOrdinaryUse(words: readonly Word[], at: number): boolean {
   const [previous, word, next] = [words[at - 1], words[at], words[at + 1]];
   if (!word) return false;
   const before = previous && runsOn(word) ? previous.key : '';
-  const after = runsOn(next) ? next.key : '';
+  const after = next && runsOn(next) ? next.key : '';
   if (ADDRESSING.has(before)) return false;
 
   if (CALENDAR_NAMES.has(word.key)) {

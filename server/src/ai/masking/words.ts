@@ -53,7 +53,7 @@ export function partsOf(word: Word): Word[] {
 }
 
 /** Whether the word runs on from the one before it, with nothing but a space between. */
-export function runsOn(word: Word | undefined): word is Word {
+export function runsOn(word: Word | undefined): boolean {
   return word !== undefined && (word.gap === ' ' || SPACES.test(word.gap));
 }
 

@@ -1,9 +1,11 @@
+import { wordSet } from '../words.ts';
+
 /** Phrases that a name may follow, separated by commas. Case, accents and apostrophes do not matter. */
 export const CUES = {
   /** Little but a name can follow. */
   naming: `
     my name is, my names, name is, names, name's actually, name is actually, call me, calls me, called me,
-    i go by, goes by, known as, short for, nickname is, surname is, surnames, save me as, save it as, ask for,
+    i go by, goes by, known as, short for, nickname is, surname is, surnames, last name, first name, save me as, save it as, ask for, say hi to,
     me llamo, se llama, mi nombre es, me dicen, me llaman, llámame, apellido es, em dic,
     meu nome é, nome dela é, nome dele é, me chamo, chamo-me, se chama, chama-se, me chamar de, me chama de,
     me chamam de, sobrenome é,
@@ -26,7 +28,7 @@ export const CUES = {
     heißt, heet, eres, é o, é a, это, я`,
 
   greeting: `
-    hi, hey, heya, hiya, hello, morning, night, goodnight, dear, thanks, thank you, sorry, bye, meet you,
+    hi, hey, regards, cheers, heya, hiya, hello, morning, night, goodnight, dear, thanks, thank you, sorry, bye, meet you,
     hola, buenas, gracias, encantado, encantada, mucho gusto, oi, olá, prazer, obrigado, obrigada,
     salut, bonjour, bonsoir, coucou, merci, enchanté, enchantée, hallo, danke, moin, servus, freut mich,
     ciao, piacere, grazie, hoi, hej, cześć, merhaba, привет`,
@@ -37,8 +39,7 @@ export const CUES = {
     ex, ex-wife, ex-husband, boyfriend, girlfriend, bf, gf, partner, wife, husband, fiancé, fiancée,
     sister, sisters, sis, brother, brothers, my bro, twin, sister-in-law, brother-in-law, cousin, cousins,
     mum, mom, mother, dad, father, stepdad, stepmom, stepmum, son, sons, daughter, daughters, kid, kids,
-    niece, nephew, aunt, auntie, uncle, grandma, grandpa, granny, nan, grandson, granddaughter,
-    mr, mrs, ms`,
+    niece, nephew, aunt, auntie, uncle, grandma, grandpa, granny, nan, grandson, granddaughter, twins`,
 
   /** Kept apart because an English dictionary cannot say what else might follow these. */
   foreignRelation: `
@@ -57,16 +58,23 @@ export const CUES = {
 export type Cue = keyof typeof CUES;
 
 /** Directly after a name that introduces its bearer: "Fraser btw", "Noor here". */
-export const SIGN_OFFS = 'btw here speaking again';
+export const SIGN_OFFS = wordSet('btw here speaking again');
 
 /** May follow a name without carrying its clause on. */
-export const CLAUSE_STARTS = `
+export const CLAUSE_STARTS = wordSet(`
   btw and but by from lol haha nice whats what you u wbu hbu not though tho actually i im y e et und en
-`;
+`);
+
+export const AND = wordSet('and y e et und');
+export const POSSESSIVES = wordSet('my his her our their your ur');
+/** Portuguese puts one in front of a name. */
+export const ARTICLES = wordSet('o a');
+export const TITLES = wordSet('dr mr mrs ms prof');
 
 /** "im" is "in the" among these. */
-export const GERMAN =
-  'ich wir und nicht ist bist sind das der ein eine mit auch wie oder uns dich heute morgen';
+export const GERMAN = wordSet(
+  'ich wir und nicht ist bist sind das der ein eine mit auch wie oder uns dich heute morgen',
+);
 
 /** The next message is likely to hold a bare name. */
 export const NAME_QUESTION =

@@ -9,7 +9,7 @@ export const FILLERS = wordSet(`
   ok okay lol lmao lmfao haha hahaha hehe omg btw tbh ngl imo idk idc rn fr af irl fyi brb omw otw jk tho
   pls plz thx ya yea yeah yep yup nah nope ugh hmm um gonna wanna gotta kinda sorta tryna def deffo defo
   tmrw tmr tmw tonite asap cuz bc xx xxx xo xoxo ty lowkey highkey prob probs obvs dtf fwb wfh ooo
-  babe baby bae bro bruh dude mate cutie hun bestie bby daddy bf gf
+  dr mr mrs ms prof babe baby bae bro bruh dude mate cutie hun bestie bby daddy bf gf
   y e o de del el la los las le les un una um uma que con com por para pero mas muy muito si sim nao
   tu te yo eu vc voce se es en em na da do jaja jajaja jeje kkk kkkk rs aqui así mañana amanhã luego
   depois hoy hoje cuando quando ahora agora tarde et est je toi moi pas ou mais très là ici qui des du
@@ -49,7 +49,7 @@ export const ROLES = wordSet(`
 export const HEADINGS = wordSet(`
   update edit note notes ps pps nb question answer q context background bio profile prompt warning reminder
   disclaimer confession spoiler hint tip idea plan option rule verdict result status summary subject re fwd
-  pro pros con cons likes dislikes loves hates interests hobbies job work age height location name pets
+  pro pros con cons likes dislikes loves hates interests hobbies job work age height location name pets lives dealbreaker
   goal goals fact twist take opinion news story time place address phone number email mail link seriously
   honestly anyway first second third finally today tomorrow tonight yesterday reactions tldr pov psa eta
   http https tel
@@ -62,7 +62,7 @@ export const PARTICLES = wordSet('van von der den de del della di da dos das du 
 
 /** After these a word is a thing: "the bill", "some grace". */
 export const DETERMINERS = wordSet(`
-  a an the some any my your ur his our their every each
+  a an the some any my your ur his our their every each of in at little have has had
 `);
 
 /** In front of a verb: "i hope", "lets mark". */

@@ -25,6 +25,7 @@ export const WORD_NAMES = wordSet(`
  * word is a name when no capital letter does.
  */
 export const GIVEN_NAMES = wordSet(`
+  alfred jared khaled mohamed mohammad cillian damian dorian gillian killian kilian lillian maximilian vivian
   aaron abby abigail adam adrian ahmed aidan aisha alan alex alexander alexandra alexis ali alice alicia
   alison amanda amelia amir amy ana andrea andrew andy angela anna anne annie anthony arjun ashley ava
   barbara becky bella ben benjamin beth billy bobby brad brandon brian brittany caleb cameron carl carol
