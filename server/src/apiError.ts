@@ -39,3 +39,8 @@ export class ApiError extends Error {
 export function notFound(): ApiError {
   return new ApiError('not_found', 'That could not be found. It may have been deleted.');
 }
+
+/** A service that we depend on has failed. The cause is logged, and never shown. */
+export function unavailable(message: string, cause: unknown): ApiError {
+  return Object.assign(new ApiError('unavailable', message), { cause });
+}

@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
@@ -20,6 +21,17 @@ const jsonObject = z
   })
   .pipe(z.record(z.string(), z.json(), 'must be a JSON object'));
 
+const signingKey = z
+  .string()
+  .overwrite((pem) => pem.replaceAll('\\n', '\n'))
+  .refine((pem) => {
+    try {
+      return createPrivateKey(pem).asymmetricKeyType === 'ec';
+    } catch {
+      return false;
+    }
+  }, 'must be the text of the .p8 file');
+
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   DATA_DIR: z.string().default('.data'),
@@ -28,7 +40,7 @@ export const databaseSettingsSchema = z.object({
 export const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  PUBLIC_URL: webAddress.optional(),
+  PUBLIC_URL: webAddress.regex(/^[^/]*(\/\/[^/?#]+)?$/, 'must have no path').optional(),
   TRUST_PROXY: z.string().optional(),
   WEB_DIR: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
@@ -45,6 +57,8 @@ export const settingsSchema = z.object({
   AI_LIMIT_FIELD: z.enum(['max_completion_tokens', 'max_tokens']).default('max_completion_tokens'),
   AI_JSON_SCHEMA: z.stringbool().default(true),
   AI_EXTRA_BODY: jsonObject.default({}),
+  AI_DEADLINE_MS: z.coerce.number().int().positive().default(25_000),
+  AI_LONG_DEADLINE_MS: z.coerce.number().int().positive().default(120_000),
 
   IMAGE_BASE_URL: webAddress.optional(),
   IMAGE_API_KEY: z.string().optional(),
@@ -54,7 +68,7 @@ export const settingsSchema = z.object({
   APPLE_CLIENT_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
-  APPLE_PRIVATE_KEY: z.string().optional(),
+  APPLE_PRIVATE_KEY: signingKey.optional(),
   APPLE_TOKEN_SECRET: z.string().min(32, 'must be at least 32 characters').optional(),
   APPLE_BASE_URL: webAddress.default('https://appleid.apple.com'),
 });

@@ -1,13 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { ProfileInput } from '@reply-coach/core';
 import { addYears } from 'date-fns/addYears';
+import { startStandIn } from '../../stand-in/src/index.ts';
+import { eq } from 'drizzle-orm';
 import type { OpenDatabase } from '../src/db/database.ts';
+import { usage } from '../src/db/schema/usage.ts';
 import type { Dependencies, SignInMail } from '../src/dependencies.ts';
 import { startSession } from '../src/features/auth/sessions.ts';
 import { saveEntitlement } from '../src/features/billing/queries.ts';
+import { testPurchaseRoutes } from '../src/features/billing/routes.ts';
 import { buildServer } from '../src/http/server.ts';
 import { type Environment, readSettings } from '../src/settings.ts';
-import { apiClient } from './client.ts';
+import { type ApiClient, apiClient } from './client.ts';
 import { openTestDatabase } from './database.ts';
 
 export const PROFILE: ProfileInput = {
@@ -34,22 +38,33 @@ function testClock() {
 }
 
 /**
- * The real server on a free port, with a database of its own unless one is given.
+ * The real server on a free port, with its own stand-in, and its own database unless one is given.
  * Start it in `beforeAll`, close it in `afterAll`, and give each test a new user.
  */
 export async function startTestServer(environment: Environment = {}, shared?: Pick<OpenDatabase, 'db'>) {
   const database = shared ? { db: shared.db, close: async () => {} } : await openTestDatabase();
   const { db } = database;
+  const standIn = await startStandIn();
   const clock = testClock();
   const mails: SignInMail[] = [];
   const logs: string[] = [];
   const dependencies: Dependencies = {
-    settings: readSettings({ AI_BASE_URL: 'http://model.invalid/v1', AI_MODEL: 'test', ...environment }),
+    settings: readSettings({
+      PUBLIC_URL: 'https://coach.example',
+      AI_BASE_URL: standIn.url,
+      AI_MODEL: 'stand-in',
+      IMAGE_BASE_URL: standIn.url,
+      IMAGE_MODEL: 'stand-in',
+      ...environment,
+    }),
     db,
     mailer: { printsInTerminal: false, send: async (mail) => void mails.push(mail) },
     now: clock.now,
   };
-  const server = await buildServer(dependencies, { logStream: { write: (line) => logs.push(line) } });
+  const server = await buildServer(dependencies, {
+    extraFeatures: [testPurchaseRoutes],
+    logStream: { write: (line) => logs.push(line) },
+  });
   const url = await server.listen({ port: 0, host: '127.0.0.1' });
 
   /** A new user who has not been through onboarding. */
@@ -73,12 +88,32 @@ export async function startTestServer(environment: Environment = {}, shared?: Pi
     return user;
   }
 
+  /** Puts the user's counts where a test needs them, such as `{ messagesUsed: 14 }`. */
+  async function setUsage(user: ApiClient & { id: string }, counts: Partial<typeof usage.$inferInsert>) {
+    await user.get('/usage');
+    await db.update(usage).set(counts).where(eq(usage.userId, user.id));
+  }
+
   async function close() {
+    await standIn.close();
     await server.close();
     await database.close();
   }
 
-  return { url, db, dependencies, clock, mails, logs, anonymous: apiClient(url), signIn, newUser, close };
+  return {
+    url,
+    db,
+    dependencies,
+    standIn,
+    clock,
+    mails,
+    logs,
+    anonymous: apiClient(url),
+    signIn,
+    newUser,
+    setUsage,
+    close,
+  };
 }
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

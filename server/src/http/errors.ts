@@ -1,38 +1,50 @@
 import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError, notFound } from '../apiError.ts';
+import { ApiError, notFound, unavailable } from '../apiError.ts';
 import { causesOf } from './logging.ts';
 
+/** A path outside the web folder, an unknown one, and an id that is too long to route. */
+const NO_SUCH_PATH = [403, 404, 414];
 const FOREIGN_KEY_VIOLATION = '23503';
 /** Socket errors, and PostgreSQL's codes for a lost connection, too many of them, or a shutdown. */
 const DATABASE_AWAY = /^(ECONN|EPIPE|ETIMEDOUT|08|53300|57P)/;
 
-function refusalOfRequest({ validation, statusCode = 500, message }: FastifyError): ApiError | undefined {
-  const [issue] = validation ?? [];
-  if (issue) {
-    const field = issue.instancePath.slice(1).replaceAll('/', '.') || 'body';
-    return new ApiError('invalid_request', `${field}: ${issue.message}`);
+/** Fastify's and the file server's own. A status on any other error is another service's, not our client's. */
+function isHttpRefusal(error: unknown): error is FastifyError & { statusCode: number } {
+  const { code = '', statusCode = 500, expose } = Object(error);
+  return statusCode < 500 && (expose === true || String(code).startsWith('FST_'));
+}
+
+function classify(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+
+  if (isHttpRefusal(error)) {
+    const { validation: [issue] = [], statusCode, message } = error;
+    if (issue) {
+      const field = issue.instancePath.slice(1).replaceAll('/', '.') || 'body';
+      return new ApiError('invalid_request', `${field}: ${issue.message}`);
+    }
+    if (statusCode === 413) return new ApiError('too_large', 'That is too large to send.');
+    return NO_SUCH_PATH.includes(statusCode)
+      ? notFound()
+      : new ApiError('invalid_request', message, statusCode);
   }
-  if (statusCode === 404) return notFound();
-  if (statusCode === 413) return new ApiError('too_large', 'That is too large to send.');
-  if (statusCode >= 400 && statusCode < 500) return new ApiError('invalid_request', message, statusCode);
-  return undefined;
+
+  const codes = causesOf(error).map(({ code }) => String(code));
+  // The row's owner or parent was deleted while the request ran.
+  if (codes.includes(FOREIGN_KEY_VIOLATION)) return notFound();
+  if (codes.some((code) => DATABASE_AWAY.test(code))) {
+    return unavailable('The service is not available right now. Try again in a moment.', error);
+  }
+  return Object.assign(new ApiError('internal', 'Something went wrong on our side. Try again.'), {
+    cause: error,
+  });
 }
 
 /** What to tell the client about any thrown value. Logs whatever is not the client's own mistake. */
 export function toApiError(error: unknown, log: FastifyBaseLogger): ApiError {
-  if (error instanceof ApiError) return error;
-
-  const codes = causesOf(error).map(({ code }) => String(code));
-  const isFromFastify = codes[0]?.startsWith('FST_');
-  const refusal = isFromFastify && refusalOfRequest(error as FastifyError);
-  if (refusal) return refusal;
-  // The row's owner or parent was deleted while the request ran.
-  if (codes.includes(FOREIGN_KEY_VIOLATION)) return notFound();
-
-  log.error({ err: error }, 'Request failed');
-  return codes.some((code) => DATABASE_AWAY.test(code))
-    ? new ApiError('unavailable', 'The service is not available right now. Try again in a moment.')
-    : new ApiError('internal', 'Something went wrong on our side. Try again.');
+  const answer = classify(error);
+  if (answer.cause) log.error({ err: answer.cause, answer: answer.code }, 'Request failed');
+  return answer;
 }
 
 export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {

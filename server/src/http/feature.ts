@@ -32,4 +32,4 @@ export const PUBLIC = { security: [] };
 
 export const idParams = z.object({ id: idSchema });
 export const pageQuery = z.object({ cursor: z.string().optional() });
-export const NO_CONTENT = { 204: z.null().describe('Done') };
+export const NO_CONTENT = { 204: z.undefined().describe('Done') };

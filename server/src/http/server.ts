@@ -1,3 +1,4 @@
+import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -9,6 +10,8 @@ import { sendError } from './errors.ts';
 import type { Api, FeatureRoutes } from './feature.ts';
 import { FEATURES } from './features.ts';
 import { loggerOptions, type LogStream } from './logging.ts';
+import { securityHeaders } from './securityHeaders.ts';
+import { serveWebApp } from './webApp.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -29,6 +32,7 @@ export async function buildServer(
     bodyLimit: MAX_BODY_BYTES,
     // The time to receive a request, not to answer it.
     requestTimeout: 120_000,
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   server.setValidatorCompiler(validatorCompiler);
@@ -36,13 +40,24 @@ export async function buildServer(
   server.setErrorHandler(sendError);
   server.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   acceptEmptyJsonBodies(server);
+  dropConnectionsAsTheyFinish(server);
 
+  await server.register(helmet, securityHeaders(settings));
   await publishOpenApi(server);
   await server.register(async (api: Api) => {
     guardRoutes(api, dependencies);
     for (const addRoutes of [...FEATURES, ...extraFeatures]) addRoutes(api, dependencies);
   });
+  if (settings.WEB_DIR) await serveWebApp(server, settings.WEB_DIR);
   return server;
+}
+
+/** A connection that is busy when closing begins would otherwise be kept alive, and hold up the exit. */
+function dropConnectionsAsTheyFinish(server: FastifyInstance): void {
+  server.addHook('preClose', async () => {
+    const timer = setInterval(() => server.server.closeIdleConnections(), 50).unref();
+    server.server.once('close', () => clearInterval(timer));
+  });
 }
 
 /** Many clients send the JSON content type on every call, with a body or without. */

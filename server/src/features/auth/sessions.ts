@@ -8,6 +8,8 @@ import { users } from '../../db/schema/users.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { newSecret, sha256 } from '../../secrets.ts';
 
+/** How long a mailed code, a mailed link or an Apple nonce can be used. */
+export const SIGN_IN_MINUTES = 10;
 const IDLE_DAYS = 60;
 
 type Identity = Pick<typeof users.$inferInsert, 'provider' | 'subject' | 'appleRefreshToken'>;

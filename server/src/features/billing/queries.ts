@@ -17,3 +17,7 @@ export async function findEntitlement(db: Database, userId: string, now: Date): 
 export async function saveEntitlement(db: Database, row: typeof entitlements.$inferSelect): Promise<void> {
   await db.insert(entitlements).values(row).onConflictDoUpdate({ target: entitlements.userId, set: row });
 }
+
+export async function endEntitlement(db: Database, userId: string): Promise<void> {
+  await db.delete(entitlements).where(eq(entitlements.userId, userId));
+}

@@ -45,6 +45,11 @@ export async function currentMemoryEpoch(db: Database, userId: string): Promise<
   return firstOrNotFound(rows).epoch;
 }
 
+export async function lastForgottenAt(db: Database, userId: string): Promise<Date | null> {
+  const rows = await db.select({ at: users.lastForgottenAt }).from(users).where(eq(users.id, userId));
+  return firstOrNotFound(rows).at;
+}
+
 /** Stores what the coach picked up, bar duplicates, deleted facts and what does not fit. */
 export async function learnFacts(tx: Database, userId: string, learned: string[]): Promise<CoachMemory[]> {
   if (learned.length === 0) return [];
@@ -125,7 +130,7 @@ async function forget(tx: Database, userId: string, rows: Row[]): Promise<void> 
   }
   await tx
     .update(users)
-    .set({ memoryEpoch: sql`${users.memoryEpoch} + 1` })
+    .set({ memoryEpoch: sql`${users.memoryEpoch} + 1`, lastForgottenAt: sql`now()` })
     .where(eq(users.id, userId));
 }
 

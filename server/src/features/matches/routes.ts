@@ -1,0 +1,42 @@
+import { matchInputSchema, matchSchema, pageOf } from '@reply-coach/core/schemas';
+import { deleteOwned } from '../../db/owned.ts';
+import { matches } from '../../db/schema/matches.ts';
+import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
+import { addMatch, editMatch, findMatch, listMatches } from './queries.ts';
+
+export const matchRoutes: FeatureRoutes = (api, { db }) => {
+  const response = { 200: matchSchema };
+
+  api.get(
+    '/matches',
+    { schema: { summary: 'List matches', querystring: pageQuery, response: { 200: pageOf(matchSchema) } } },
+    ({ userId, query }) => listMatches(db, userId, query.cursor),
+  );
+
+  api.post(
+    '/matches',
+    { schema: { summary: 'Add a match', body: matchInputSchema, response } },
+    ({ userId, body }) => addMatch(db, userId, body),
+  );
+
+  api.get(
+    '/matches/:id',
+    { schema: { summary: 'Read a match', params: idParams, response } },
+    ({ userId, params }) => findMatch(db, userId, params.id),
+  );
+
+  api.patch(
+    '/matches/:id',
+    { schema: { summary: 'Edit a match', params: idParams, body: matchInputSchema.partial(), response } },
+    ({ userId, params, body }) => editMatch(db, userId, params.id, body),
+  );
+
+  api.delete(
+    '/matches/:id',
+    { schema: { summary: 'Delete a match and its saved replies', params: idParams, response: NO_CONTENT } },
+    async ({ userId, params }, reply) => {
+      await deleteOwned(db, matches, userId, params.id);
+      return reply.code(204).send();
+    },
+  );
+};
