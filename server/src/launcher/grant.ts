@@ -1,0 +1,17 @@
+import { openDatabase } from '../db/database.ts';
+import { grantPremium } from '../features/billing/grant.ts';
+import { databaseSettingsSchema, SetupError, withoutBlanks } from '../settings.ts';
+import { runCommand } from './command.ts';
+
+await runCommand(async () => {
+  const [account, days = ''] = process.argv.slice(2);
+  if (!account || !/^\d{1,5}$/.test(days)) {
+    throw new SetupError('Usage: npm run grant -- EMAIL_OR_ACCOUNT_ID DAYS   (0 days ends premium)');
+  }
+  const { data: settings } = databaseSettingsSchema.safeParse(withoutBlanks(process.env));
+  if (!settings) throw new SetupError('DATABASE_URL must be a postgres:// address.');
+
+  const { db, close } = await openDatabase(settings);
+  const expiresAt = await grantPremium(db, account, Number(days), new Date()).finally(close);
+  console.log(`Premium for ${account} ends ${expiresAt.toISOString()}`);
+});

@@ -1,0 +1,5 @@
+#!/usr/bin/env node
+import { runCommand } from './command.ts';
+import { startLocalMode } from './localMode.ts';
+
+await runCommand(() => startLocalMode(process.env));
