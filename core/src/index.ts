@@ -1,10 +1,11 @@
 export * from './blanks.ts';
 export * from './conversation/keepNewest.ts';
-export * from './conversation/types.ts';
+export * from './conversation/read.ts';
+export type * from './conversation/types.ts';
 export * from './limits.ts';
 export * from './ranking.ts';
 export * from './screenshots/nativeBlocks.ts';
-export type { RecognisedPage, RecognisedWord } from './screenshots/page.ts';
+export { type Box, boxAround, heightOf, type RecognisedPage, widthOf } from './screenshots/page.ts';
 export * from './screenshots/readScreenshots.ts';
 export * from './signals.ts';
 export * from './text.ts';

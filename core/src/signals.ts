@@ -1,6 +1,6 @@
 import { asksSomething } from './conversation/questions.ts';
-import { MEDIA } from './conversation/types.ts';
 import type { SideSignals, Signals, Turn } from './schemas/index.ts';
+import { MEDIA_TURN } from './vocabulary.ts';
 
 const MOST_STRETCHES = 12;
 const FEWEST_STRETCHES = 2;
@@ -35,7 +35,7 @@ export function countSignals(turns: readonly Turn[]): Signals {
 }
 
 function countTurn(turn: Turn, previous: Turn | undefined): CountedTurn {
-  const text = turn.text === MEDIA ? '' : turn.text.replace(LINK, 'link');
+  const text = turn.text === MEDIA_TURN ? '' : turn.text.replace(LINK, 'link');
   return { ...turn, words: countWords(text), asks: asksSomething(text), replyMinutes: gap(previous, turn) };
 }
 
@@ -65,7 +65,7 @@ function countSide(turns: CountedTurn[]): SideSignals {
     messages: turns.length,
     words: totalWords(turns),
     questions: turns.filter((turn) => turn.asks).length,
-    effort: measureEffort(turns.filter((turn) => turn.text !== MEDIA)),
+    effort: measureEffort(turns.filter((turn) => turn.text !== MEDIA_TURN)),
     medianReplyMinutes: median(turns.flatMap((turn) => turn.replyMinutes ?? [])),
   };
 }

@@ -1,8 +1,5 @@
 import type { Turn } from '../schemas/index.ts';
 
-/** The text of a turn that was a photo, a voice note or the like. */
-export const MEDIA = '[media]';
-
 export interface KnownNames {
   userName?: string | null;
   matchAlias?: string | null;

@@ -1,0 +1,72 @@
+import { cleanText } from '../text.ts';
+import { MEDIA_TURN } from '../vocabulary.ts';
+import type { Message } from './layouts/gather.ts';
+import { fold, trimVisible } from './lines.ts';
+import type { Stamp } from './stamps.ts';
+import { EDITED, FOOTER, MEDIA, MEDIA_TAPBACK, NOTICE, REPLY_TAG, TAPBACK } from './wording/notices.ts';
+
+/** Something that a person really sent. */
+export interface Bubble {
+  label: string;
+  text: string;
+  stamp?: Stamp;
+}
+
+const TRAILING_TAG = /([\u200E\u200F]?)(?:<([^<>]{4,60})>|\((\p{L}{6,12})\))$/u;
+const QUOTATION = /^([^“„«"「]{0,40})[“„«"「](.+)[”“»"」]([^”“»"」]{0,40})$/s;
+/** A tapback shortens a long message, so only this much of it is compared. */
+const QUOTED_LENGTH = 16;
+/** This near the top, a tapback may quote a message from before the paste. */
+const OPENING_BUBBLES = 2;
+
+/** Keeps what people wrote, without notices, reactions, quoted replies and markers. */
+export function readBubbles(messages: readonly Message[]): Bubble[] {
+  const bubbles: Bubble[] = [];
+  const openings = new Set<string>();
+  for (const message of messages) {
+    for (const text of readTexts(message.lines)) {
+      const quoted = readTapback(text);
+      if (quoted !== null && (openings.has(openingOf(quoted)) || bubbles.length < OPENING_BUBBLES)) continue;
+      bubbles.push({ label: message.label, text, stamp: message.stamp });
+      openings.add(openingOf(text));
+    }
+  }
+  return bubbles;
+}
+
+/** Nothing for a notice, and two texts for media with a caption. */
+function readTexts(lines: readonly string[]): string[] {
+  const own = ownLines(lines);
+  const [first = ''] = own;
+  const plain = fold(first);
+  if (own.length === 1 && (NOTICE.test(plain) || MEDIA_TAPBACK.test(plain))) return [];
+
+  const isMedia = MEDIA.test(plain);
+  const text = cleanText(withoutEditedTag(trimVisible(own.slice(isMedia ? 1 : 0).join('\n'))));
+  return [isMedia ? MEDIA_TURN : '', text].filter(Boolean);
+}
+
+/** The lines between a quoted reply above and an exporter's notes below. */
+function ownLines(lines: readonly string[]): readonly string[] {
+  if (lines.length < 2) return lines;
+  const plain = lines.map(fold);
+  const start = plain.findIndex((line) => !REPLY_TAG.test(line) && !/^>(?: |$)/.test(line));
+  const end = plain.findIndex((line, index) => index > 0 && FOOTER.test(line));
+  return lines.slice(Math.max(start, 0), end < 0 ? undefined : end);
+}
+
+function withoutEditedTag(text: string): string {
+  const [tag = '', mark, angled, bracketed] = TRAILING_TAG.exec(text) ?? [];
+  const isEdited = mark || EDITED.test(fold(angled ?? bracketed ?? ''));
+  return isEdited ? trimVisible(text.slice(0, -tag.length)) : text;
+}
+
+/** The quotation in text such as `Loved “see you at 8”`. */
+function readTapback(text: string): string | null {
+  const [, before = '', quoted, after = ''] = QUOTATION.exec(text) ?? [];
+  return quoted && TAPBACK.test(fold(`${before} ${after}`)) ? quoted : null;
+}
+
+function openingOf(text: string): string {
+  return fold(text.slice(0, QUOTED_LENGTH * 2)).slice(0, QUOTED_LENGTH);
+}

@@ -1,0 +1,86 @@
+import { fold, tidy } from './lines.ts';
+import type { KnownNames } from './types.ts';
+import { DAY } from './wording/calendar.ts';
+import { APP, NOT_A_NAME, NOTE_HEAD, PRONOUNS, SAYS, YOU_SENT } from './wording/labels.ts';
+
+export type Pronoun = keyof typeof PRONOUNS;
+
+const PRONOUN_KINDS = Object.keys(PRONOUNS) as Pronoun[];
+const MOST_NAME_WORDS = 4;
+const LONGEST_NAME = 40;
+
+const PHONE_OR_EMAIL = /^\+?\(?\d[\d ().‑-]{6,}$|^\S+@\S+\.\w+$/;
+const SENTENCE_MARKS = /[?!,;:"“”/。，？！]/;
+const STARTS_LOWER_CASE = /^\p{Ll}/u;
+const NAME_PARTICLE = /^(?:d[aeio]s?|del|der|van|von|la|le|al|el|bin)$/;
+const WORD_CORE = /[\p{L}\p{N}](?:.*[\p{L}\p{N}\p{M}])?/u;
+
+/** A label without its decoration: "**She said**" is "She", and "~ Noor" is "Noor". */
+export function cleanLabel(raw: string): string {
+  if (YOU_SENT.test(fold(raw))) return 'You';
+  const label = tidy(raw.replaceAll('*', '')).replace(/^[~@] ?/, '');
+  const speaker = label.replace(SAYS, '');
+  return speaker !== label && /^i$/i.test(speaker) ? 'Me' : speaker;
+}
+
+export function pronounOf(label: string): Pronoun | undefined {
+  const plain = label.toLowerCase();
+  return PRONOUN_KINDS.find((kind) => PRONOUNS[kind].test(plain));
+}
+
+/** The same for every spelling of one speaker's label. */
+export function speakerKey(label: string): string {
+  return pronounOf(label) ?? label.toLowerCase();
+}
+
+/** "Dan" is "Dan Rivera" and "dan r. ✨", but neither "Danielle" nor, given a surname, another Dan. */
+export function isSameName(label: string, name: string | null | undefined): boolean {
+  if (!name) return false;
+  const [first, ...rest] = nameWords(label);
+  const [otherFirst, ...otherRest] = nameWords(name);
+  if (first === undefined) return label === tidy(name);
+  const [surname = '', otherSurname = ''] = [rest[0], otherRest[0]];
+  const surnamesFit = surname.startsWith(otherSurname) || otherSurname.startsWith(surname);
+  return first === otherFirst && (surnamesFit || rest.at(-1) === otherRest.at(-1));
+}
+
+/** A label that needs no further evidence of being a speaker. */
+export function isKnownSpeaker(label: string, { userName, matchAlias }: KnownNames): boolean {
+  if (pronounOf(label)) return true;
+  return [userName, matchAlias].some(
+    (name) => isSameName(label, name) && (fold(label) === fold(name ?? '') || looksLikeName(label)),
+  );
+}
+
+/** Short, and neither a sentence nor a word that opens one. */
+export function couldBeName(label: string): boolean {
+  if (label.length > LONGEST_NAME) return false;
+  if (PHONE_OR_EMAIL.test(label)) return true;
+  if (!/^\D/.test(label) || SENTENCE_MARKS.test(label) || label.split(' ').length > MOST_NAME_WORDS)
+    return false;
+  const plain = label.toLowerCase();
+  const isContactName = APP.test(plain.split(' ').slice(1).join(' '));
+  return (
+    isContactName ||
+    !(NOT_A_NAME.test(plain) || NOTE_HEAD.test(plain) || (plain.length > 3 && DAY.test(plain)))
+  );
+}
+
+/** One word, such as a handle, or several with capitals. */
+export function looksLikeName(label: string): boolean {
+  return couldBeName(label) && (!label.includes(' ') || isCapitalised(label));
+}
+
+/** True too in scripts that have no capitals. */
+export function isCapitalised(label: string): boolean {
+  return label.split(' ').every((word) => !STARTS_LOWER_CASE.test(word) || NAME_PARTICLE.test(word));
+}
+
+function nameWords(name: string): string[] {
+  return fold(name)
+    .normalize('NFD')
+    .replace(/[\u0300-\u036F\uFE0F]/g, '')
+    .split(' ')
+    .flatMap((word) => WORD_CORE.exec(word)?.[0] ?? [])
+    .filter((word) => !APP.test(word));
+}

@@ -1,0 +1,99 @@
+import { MEDIA_TURN } from '../../vocabulary.ts';
+import { cleanLabel } from '../labels.ts';
+import type { Line } from '../lines.ts';
+import { isScreenText, readDateLine } from '../screenText.ts';
+import { hasSeconds, readStamp, type Stamp } from '../stamps.ts';
+import { MEDIA_KIND, NOTICE } from '../wording/notices.ts';
+import { gather, type Header, type Message, NOBODY } from './gather.ts';
+import { readStampPrefix } from './stamped.ts';
+
+const NAME_THEN_BRACKETS = /^(.{1,60}?),\s{0,3}\[([^\]]{4,60})\]:?$/;
+const NAME_THEN_TIME = [
+  /^(.{1,60}?)\s[—–•·-]\s(.{4,60})$/,
+  /^([^:]{1,60}?)\s?[[(]([^\])]{4,60})[\])]$/,
+  /^([^:]{1,60}?)\s*((?:Today|Yesterday) at .{4,10})$/,
+];
+const READ_AFTER = /\s\([^()]{1,100}\)$/;
+const REACTION_COUNT = /^\p{Extended_Pictographic}\S{0,10}\n+\d{1,2}$/u;
+
+/** Reads Telegram Desktop: `Name, [date time]`, then the message, blank lines and all. */
+export function readBracketHeaded(lines: readonly Line[]): Message[] {
+  const headers = lines.map((line) => readHeading(NAME_THEN_BRACKETS, line));
+  return gather(lines, headers);
+}
+
+/** Reads an iMessage export: a date to the second, the sender and the message, each on its own line. */
+export function readDateHeaded(lines: readonly Line[]): Message[] {
+  const stamps = lines.map(({ plain }) => {
+    const stamp = /:\d\d:/.test(plain) ? readStamp(plain.replace(READ_AFTER, '')) : null;
+    return stamp?.hasDate && hasSeconds(stamp) ? stamp : null;
+  });
+  const margin = lines[stamps.findIndex(Boolean)]?.margin.length ?? 0;
+  const headers = lines.map(({ text, margin: indent }, index): Header | null => {
+    if (stamps[index]) return NOBODY;
+    const stamp = stamps[index - 1];
+    // A reply is printed twice: indented under the message that it answers, and again in its place.
+    if (!stamp || indent.length > margin + 1) return null;
+    return text.length > 60 || text.endsWith(':') ? NOBODY : { label: cleanLabel(text), stamp };
+  });
+  const messages = gather(lines, headers).filter(({ label }) => label);
+  return messages.every((message) => message.lines.length > 0) ? messages : [];
+}
+
+/** Reads Discord and its like: `name — Yesterday at 3:32 PM`, then a message on each line. */
+export function readTimeHeaded(lines: readonly Line[]): Message[] {
+  const joined = withoutReactions(joinBrokenHeadings(lines));
+  const headers = joined.map((line) => {
+    if (!/\d[:.]\d\d/.test(line.plain) || isScreenText(line)) return null;
+    const heading = NAME_THEN_TIME.map((pattern) => readHeading(pattern, line)).find(Boolean);
+    if (!heading) return readTimeThenName(line);
+    return heading.stamp?.hasOtherWords ? null : NOTICE.test(heading.label.toLowerCase()) ? NOBODY : heading;
+  });
+  if (headers.filter(Boolean).length < 2 && !headers[0]) return [];
+
+  return gather(joined, headers, { isNoise: isScreenText, startsBubble: () => true }).map((message) =>
+    MEDIA_KIND.test(message.lines[0]?.toLowerCase() ?? '') ? { ...message, lines: [MEDIA_TURN] } : message,
+  );
+}
+
+function readHeading(pattern: RegExp, { text }: Line): Header | null {
+  const [, name = '', written = ''] = (text.length < 130 && pattern.exec(text)) || [];
+  const stamp = readStamp(written);
+  return stamp?.clock && !readStamp(name) ? named(name, stamp) : null;
+}
+
+function readTimeThenName({ text }: Line): Header | null {
+  const prefix = text.startsWith('[') ? readStampPrefix(text) : null;
+  return prefix && /^[^:]{1,40}$/.test(prefix.rest) ? named(prefix.rest, prefix.stamp) : null;
+}
+
+function named(name: string, stamp: Stamp): Header | null {
+  return /[:：]\s/.test(name) ? null : { label: cleanLabel(name), stamp };
+}
+
+/** A copy from the browser may put the name, the dash and the time on lines of their own. */
+function joinBrokenHeadings(lines: readonly Line[]): Line[] {
+  const joined: Line[] = [];
+  for (const line of lines) {
+    const above = joined.at(-1);
+    const continues = /^—(?:\s|$)/.test(line.text) ? !above?.text.includes('—') : above?.text.endsWith(' —');
+    const time = { ...line, plain: line.plain.replace(/^— ?/, '') };
+    if (above && continues && (time.plain === '' || readDateLine(time))) {
+      joined[joined.length - 1] = {
+        ...above,
+        text: `${above.text} ${line.text}`,
+        plain: `${above.plain} ${line.plain}`,
+      };
+    } else {
+      joined.push(line);
+    }
+  }
+  return joined;
+}
+
+/** A reaction is copied as its emoji and, under that, its count. */
+function withoutReactions(lines: readonly Line[]): Line[] {
+  const startsReaction = (index: number): boolean =>
+    REACTION_COUNT.test(`${lines[index]?.plain}\n${lines[index + 1]?.plain}`);
+  return lines.filter((_, index) => !startsReaction(index) && !startsReaction(index - 1));
+}

@@ -1,0 +1,46 @@
+import { cleanLabel } from '../labels.ts';
+import { trimVisible } from '../lines.ts';
+import { readStamp } from '../stamps.ts';
+import type { Header } from './gather.ts';
+import { readStampPrefix } from './stamped.ts';
+
+/** A line that has the shape of a label and its text, whether or not the label is a speaker. */
+export interface LabelLine extends Header {
+  text: string;
+  form: keyof typeof FORMS | 'alone';
+}
+
+const BULLET = /^(?:[-•>#]{1,3}\s{0,3}|\*\s|\d{1,3}[.)]\s)?(?:\*{1,2}|__|_(?=\w+:_))?/;
+const ASIDE = String.raw`(?:\s?[([]([^)\]]{1,40})[)\]]|,?\s(\d\d?:\d\d(?:\s?[ap]m)?))?`;
+const BOLD_END = String.raw`(?:\*{1,2}|__)?`;
+
+const FORMS = {
+  // Not the colon of a time, a link or a smiley.
+  colon: new RegExp(
+    String.raw`^([^:：]{1,40}?)${ASIDE}${BOLD_END}\s{0,3}(?!(?<=\d):\d)[:：](?!//|\)|\($)(?:\*\*|__|[*_](?=\s|$))?`,
+    'i',
+  ),
+  dash: new RegExp(
+    String.raw`^([^:：]{1,40}?)${ASIDE}${BOLD_END}(?:\s{0,3}(?:[–—→]|[-=]?>|(?:--?|[=;])(?=\s))|\s-|\t)`,
+    'i',
+  ),
+  brackets: /^[[<(【]([^\]>)】]{1,40})[\]>)】]:?/,
+};
+
+export function readLabelLine(line: string): LabelLine | null {
+  const prefix = readStampPrefix(line);
+  const rest = (prefix?.rest ?? line).replace(BULLET, '');
+
+  let found: LabelLine | null = null;
+  for (const form of ['brackets', 'colon', 'dash'] as const) {
+    const [head, name, aside] = FORMS[form].exec(rest) ?? [];
+    if (!head || !name) continue;
+    const text = trimVisible(rest.slice(head.length));
+    // The earliest separator ends the label: "him - ps: hi" and "Me: a - b".
+    if (found && (found.form === 'brackets' || found.text.length >= text.length)) continue;
+    if (!text && form !== 'colon') continue;
+    const stamp = prefix?.stamp ?? readStamp(aside ?? '') ?? undefined;
+    found = { label: cleanLabel(name), text, stamp, form: text ? form : 'alone' };
+  }
+  return found;
+}

@@ -1,0 +1,43 @@
+import { looksLikeName } from './labels.ts';
+import type { Line } from './lines.ts';
+import { hasYear, readStamp, type Stamp } from './stamps.ts';
+import { A_WHILE_AGO, EVENT, NOTICE, RECEIPT, SCREEN_WORDING } from './wording/notices.ts';
+
+/** Whether a line is the app's own: a date, a receipt, a banner or a hint. */
+export function isScreenText(line: Line): boolean {
+  return readDateLine(line) !== null || isAppWording(line);
+}
+
+export function isAppWording(line: Line): boolean {
+  const { plain } = line;
+  return (
+    NOTICE.test(plain) ||
+    SCREEN_WORDING.test(plain) ||
+    A_WHILE_AGO.test(plain) ||
+    isReceipt(line) ||
+    isEvent(line)
+  );
+}
+
+/** The stamp of a line that divides a chat by day or time. "10/10" is a compliment, so it does not count. */
+export function readDateLine({ plain }: Line): Stamp | null {
+  const stamp = readStamp(plain.replace(/^(?:imessage|text message) |^\[|\]$/g, ''));
+  if (!stamp || stamp.hasOtherWords) return null;
+  return stamp.clock || stamp.hasDay || stamp.month || hasYear(stamp) ? stamp : null;
+}
+
+function isReceipt({ plain, text }: Line): boolean {
+  const receipt = RECEIPT.exec(plain);
+  if (!receipt) return false;
+  const [, detail] = receipt;
+  if (detail === undefined || A_WHILE_AGO.test(detail)) return true;
+  return /^\S+ by \p{Lu}/u.test(text) || readStamp(detail)?.hasOtherWords === false;
+}
+
+/** "Ansel liked your photo" is an event; "I liked your photo" is a message. */
+function isEvent({ plain, text }: Line): boolean {
+  const subject = EVENT.exec(plain)?.[1];
+  return (
+    subject !== undefined && !/^(?:i|we|who)\b/.test(subject) && looksLikeName(text.slice(0, subject.length))
+  );
+}

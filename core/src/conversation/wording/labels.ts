@@ -1,0 +1,69 @@
+import { exactly } from './patterns.ts';
+
+/** What a label can say about its speaker. `you` is the user in an app's own words, but the match beside `me`. */
+export const PRONOUNS = {
+  me: exactly(
+    'me|myself|self|yo|moi|je|ich|eu|io|ik|jag|jeg|ja|já|minä|я|εγώ|אני|[أا]نا|من|मैं',
+    '我|私|僕|俺|自分|나|저|ฉัน|ผม|tôi|mình|aku|saya|ako',
+  ),
+  you: exactly('you|u|tú|tu|vous|toi|du|você|jij|вы|ты|你|あなた'),
+  her: exactly('her|she|(?:the |this )?(?:girl|woman)|sie|zij|hun|она|вона|她|彼女|그녀|هي|היא'),
+  him: exactly('him|he|(?:the |this )?(?:guy|boy|man)|él|er|hij|он|він|他|彼|그|هو|הוא'),
+  them: exactly('them|they|(?:my |the )?(?:match|crush)|other(?: person)?|对方|對方|相手|상대방?'),
+};
+
+/** Labels that could be names or initials, and mean me and them only together. */
+export const PRONOUN_PAIRS = [
+  ['m', 'h'],
+  ['m', 't'],
+  ['ben', 'o'],
+  ['ben', 'sen'],
+];
+
+/** Pronouns that are also names: no evidence of a side, but no reason for masking beside `me`. */
+export const PRONOUN_OR_NAME = exactly('el|ele|ela|lui|lei|il|on|ona|hon|han|dia');
+
+const APPS =
+  'hinge|tinder|bumble|grindr|okcupid|feeld|badoo|whatsapp|instagram|insta|snapchat|telegram|signal|imessage|messenger|discord';
+export const APP = exactly(APPS);
+
+/** Heads of a note that is addressed to the coach. */
+export const NOTE_HEAD = exactly(
+  '(?:some |for |quick |more )?(?:context|background|backstory)|(?:my |side )?notes?(?: (?:to|for) .*)?|tl;?dr|coach',
+  'edit|update|(?:my )?(?:question|goal)|help|advice|situation|summary|title|subject|app|platform|status',
+  'contexte|contexto|kontext|contesto|hintergrund|nota|notiz|pregunta|pergunta|frage|контекст|вопрос|背景',
+  `(?:.* )?(?:chat|convo|conversation|conversación|conversa|transcript|messages|texts|thread|${APPS})(?: .*)?`,
+);
+
+/** Words that open an ordinary line of a message, before a colon or alone, and so are no one's name. */
+export const NOT_A_NAME = exactly(
+  'p\\.? ?p?s|n\\.?b|fyi|btw|re|also(?: me)?|and|but|or|so|then|plus|anyway|honestly|seriously|actually|basically',
+  '(?:.* )?(?:question|answer|twist|fact|take|news|alert|opinion|warning|story|idea|tip|thing|message|list|rule)s?',
+  '(?:option|step|plan|round|day|part|rule|reason|exhibit|section|number)s?(?: \\w+)?',
+  'spoiler|confession|disclaimer|reminder|correction|translation|example|verdict|result|score|rating|review|bonus',
+  'pros?|cons?|backup|problem|solution|conclusion|source|proof|hint|deal|important|mood|vibe|pov|bio|prompt|reactions',
+  'when|where|what|who|why|how|time|date|place|location|address|venue|doors|table|price|cost|budget|total|dress code',
+  'menu|food|drinks?|breakfast|brunch|lunch|dinner|starter|mains?|dessert|snacks|music|movie|film|song|book|bring',
+  'link|https?|phone|e-?mail|name|age|job|height|first|second|third|last|next|finally|later|now',
+  'tomorrow|tonight|morning|afternoon|evening|night|weekend|hora|lugar|dirección|ort|zeit|adresse|heure|lieu|地址|时间|地点',
+  'hi+|he+y+|hello|hiya|hola|hallo|salut|bye|ok(?:ay)?|k+|y(?:es+|eah?|ep|up|ay)|no+(?:pe)?|nah|sure|maybe|same|true|sorry|thanks',
+  'lo+l|lmf?ao+|a?(?:ha|he|ja){2,}h?|omg|wtf|wo+w|o+h|a+h|aw+|ugh|hm+|wait|stop|nice|cool|good|great|perfect|fine|fair',
+  'really|just|please|never|always|exactly|absolutely|obviously|definitely|done|wyd|hbu|wbu|idk|brb|image|photo|gif',
+);
+
+/** The words after a name that turn it into a label. */
+export const SAYS =
+  / (?:said|says|sent|wrote|replied|replies|responded|asked|answered|texted|in reply to .+)$/i;
+
+/** What Messenger and Instagram print above the user's own messages. */
+export const YOU_SENT = exactly(
+  'you sent|enviaste|has enviado|você enviou|vous avez envoyé|du hast(?: folgendes)? gesendet:?|hai inviato',
+  'je hebt(?: het volgende)? (?:verzonden|gestuurd)|du skickade|вы отправили',
+);
+
+/** The line above a quoted reply; its group is who replies. */
+export const REPLIED =
+  /^(.{1,40}?) (?:replied to|(?:te )?respondió|respondiste|respondeu|(?:vous )?(?:a|avez) répondu|(?:hat|hast) .{1,40} geantwortet|(?:ti )?hai? risposto)(?: .{1,40})?$/i;
+
+export const QUOTE_HEAD =
+  /^(?:original message|mensaje original|mensagem original|message d'origine|ursprüngliche nachricht|originalnachricht|messaggio originale) ?:/;
