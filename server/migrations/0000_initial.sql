@@ -138,6 +138,29 @@ CREATE TABLE "profile_reviews" (
 	"sample" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "holds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"cost" text NOT NULL,
+	"lapses_at" timestamp (3) with time zone NOT NULL,
+	"key_hash" text,
+	"request_hash" text,
+	"result_id" text,
+	CONSTRAINT "holds_userId_keyHash_unique" UNIQUE("user_id","key_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "usage" (
+	"user_id" uuid NOT NULL,
+	"time_zone" text NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL,
+	"messages_used" integer NOT NULL,
+	"reviews_used" integer NOT NULL,
+	"uncharged_used" integer NOT NULL,
+	"photos_reset_at" timestamp (3) with time zone NOT NULL,
+	"photos_used" integer NOT NULL,
+	CONSTRAINT "usage_user_id_pk" PRIMARY KEY("user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "entitlements" (
 	"user_id" uuid NOT NULL,
 	"plan" text,
@@ -167,6 +190,7 @@ CREATE TABLE "users" (
 	"subject" text NOT NULL,
 	"apple_refresh_token" text,
 	"memory_epoch" integer DEFAULT 0 NOT NULL,
+	"last_forgotten_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","subject")
 );
@@ -188,6 +212,8 @@ ALTER TABLE "practice_chats" ADD CONSTRAINT "practice_chats_user_id_users_id_fk"
 ALTER TABLE "practice_messages" ADD CONSTRAINT "practice_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "practice_messages" ADD CONSTRAINT "practice_messages_chat_id_practice_chats_id_fk" FOREIGN KEY ("chat_id") REFERENCES "public"."practice_chats"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_reviews" ADD CONSTRAINT "profile_reviews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holds" ADD CONSTRAINT "holds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "usage" ADD CONSTRAINT "usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entitlements" ADD CONSTRAINT "entitlements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -204,4 +230,5 @@ CREATE INDEX "photos_review_id_index" ON "photos" USING btree ("review_id");--> 
 CREATE INDEX "practice_chats_user_id_sequence_index" ON "practice_chats" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "practice_messages_chat_id_sequence_index" ON "practice_messages" USING btree ("chat_id","sequence");--> statement-breakpoint
 CREATE INDEX "practice_messages_user_id_index" ON "practice_messages" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "profile_reviews_user_id_sequence_index" ON "profile_reviews" USING btree ("user_id","sequence");
+CREATE INDEX "profile_reviews_user_id_sequence_index" ON "profile_reviews" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "holds_user_id_lapses_at_index" ON "holds" USING btree ("user_id","lapses_at");

@@ -13,6 +13,8 @@ export const users = pgTable(
     appleRefreshToken: text(),
     /** Rises when a fact is deleted or edited. Coach messages of earlier epochs stay out of prompts. */
     memoryEpoch: integer().notNull().default(0),
+    /** When it last rose. Earlier suggestions stay out of prompts too. */
+    lastForgottenAt: instant(),
     createdAt: instant().notNull().defaultNow(),
   },
   (table) => [unique().on(table.provider, table.subject)],
