@@ -1,4 +1,5 @@
 import { type Box, boxAround, middleOf, runsOf } from './page.ts';
+import { phraseOf } from './rows.ts';
 import { isTime, type TextLine } from './textLines.ts';
 import { QUOTE_LABEL, QUOTED_SELF } from './wording.ts';
 
@@ -10,6 +11,8 @@ export interface Bubble extends Box {
 const WIDEST_PITCH_EMS = 1.78;
 /** A line that starts with an emoji seems indented. */
 const WIDEST_INDENT_EMS = 2;
+const WIDEST_QUOTE_INDENT_EMS = 1.3;
+const LONGEST_QUOTE_LINES = 4;
 
 /** Dates, receipts and notices. The shorter a text, the less sure its measured size. */
 export function isSmallPrint(line: TextLine, bodySize: number): boolean {
@@ -25,26 +28,28 @@ function wraps(line: TextLine, above: TextLine, bodySize: number): boolean {
   );
 }
 
-/** A quote inside a bubble is its author's name and some lines, indented over the reply. */
-function quoteAt(lines: TextLine[], index: number, bodySize: number, name?: string): TextLine[] {
-  const [author, ...below] = lines.slice(index, index + 5);
-  if (!author || author.words.length > 4 || author.hasTime) return [];
-  const replyAt = below.findIndex((line) => Math.abs(line.left - author.left) > bodySize * 0.2);
-  const reply = below[replyAt];
-  const quoted = below.slice(0, replyAt);
-  const last = quoted.at(-1);
-  if (!reply || !last || !quoted.every((line, at) => wraps(line, quoted[at - 1] ?? author, bodySize)))
-    return [];
+/** A quote inside a bubble is indented over the reply, and is in smaller type or under its author's name. */
+function quoteAbove(reply: TextLine, above: TextLine[], bodySize: number, name?: string): TextLine[] {
+  const isAligned = (line: TextLine, upper: TextLine): boolean =>
+    wraps(line, upper, bodySize) && Math.abs(line.left - upper.left) < bodySize * 0.2;
+  const quote = runsOf(above, isAligned).at(-1);
+  const last = quote?.at(-1);
+  if (!quote || !last || last.hasTime) return [];
 
-  const indent = (author.left - reply.left) / bodySize;
-  const isAbove = indent > 0 && indent < WIDEST_INDENT_EMS && reply.top - last.bottom < bodySize * 1.6;
-  const isAuthor = author.text === name || QUOTED_SELF.test(author.text) || last.size < bodySize * 0.95;
-  return isAbove && isAuthor ? [author, ...quoted] : [];
+  const indent = (last.left - reply.left) / bodySize;
+  if (indent < 0.2 || indent > WIDEST_QUOTE_INDENT_EMS || reply.top - last.bottom > bodySize * 1.6) return [];
+  const hasAuthor = quote.length > 1 && (quote[0].text === name || QUOTED_SELF.test(quote[0].text));
+  const { text, size } = phraseOf(quote.flatMap((line) => line.words));
+  return hasAuthor || (text.length > 10 && size < bodySize * 0.95) ? quote : [];
 }
 
 /** Joins wrapped lines, leaving out small print and quoted messages. */
 export function bubblesOf(lines: TextLine[], bodySize: number, name?: string): Bubble[] {
-  const quoted = new Set(lines.flatMap((_, index) => quoteAt(lines, index, bodySize, name)));
+  const quoted = new Set(
+    lines.flatMap((line, index) =>
+      quoteAbove(line, lines.slice(Math.max(0, index - LONGEST_QUOTE_LINES), index), bodySize, name),
+    ),
+  );
   const blocks = runsOf(
     lines.filter((line) => !quoted.has(line)),
     (line, above) =>
@@ -53,13 +58,16 @@ export function bubblesOf(lines: TextLine[], bodySize: number, name?: string): B
       (isSmallPrint(line, bodySize) === isSmallPrint(above, bodySize) ||
         (Math.abs(line.left - above.left) < bodySize * 0.15 &&
           !isTime(line) &&
+          line.text.length < 8 &&
           !isSmallPrint(above, bodySize))),
   );
-  const isQuoteLabel = (block?: TextLine[]): boolean =>
-    block?.some((line) => QUOTE_LABEL.test(line.text) && line.size < bodySize * 0.93) ?? false;
+  const followsQuoteLabel = (line: TextLine): boolean => {
+    const above = lines[lines.indexOf(line) - 1];
+    return above !== undefined && QUOTE_LABEL.test(above.text) && above.size < bodySize * 0.93;
+  };
 
   return blocks
-    .filter((block, index) => !isSmallPrint(block[0], bodySize) && !isQuoteLabel(blocks[index - 1]))
+    .filter(([first]) => !isSmallPrint(first, bodySize) && !followsQuoteLabel(first))
     .map((block) => ({
       ...boxAround(block),
       right: Math.max(...block.map((line) => line.reach)),

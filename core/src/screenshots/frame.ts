@@ -13,7 +13,8 @@ export interface Frame {
 
 // Distances are in page widths, which hold across phones and crops as heights do not.
 const STATUS_BAR_DEPTH = 0.12;
-const HEADER_DEPTH = 0.33;
+const NAME_DEPTH = 0.33;
+const HEADER_DEPTH = 0.42;
 const CROPPED_HEADER_DEPTH = 0.2;
 const INPUT_DEPTH = 0.21;
 const KEY_ROW_PITCH = 0.14;
@@ -21,6 +22,8 @@ const SUGGESTIONS_ABOVE_KEYS = 0.18;
 const INPUT_ABOVE_KEYS = 0.33;
 
 const NAME = /\p{L}(?:.*[\p{L}\p{N}])?/u;
+
+const SMALL_LIKE_ITS_CAPITAL = /^[cosuvwxz](?=\p{L}*(?: |$))/u;
 
 /** Tall phones are over twice as high as wide; older ones are 16 to 9. */
 export function isWholeScreen({ width, height }: RecognisedPage): boolean {
@@ -41,7 +44,7 @@ function nameIn(row: Row, page: RecognisedPage): Phrase | undefined {
       isLegible(phrase) &&
       /\p{L}{2}/u.test(phrase.text) &&
       phrase.words.length <= 4 &&
-      phrase.right > page.width * 0.2 &&
+      phrase.left > page.width * 0.08 &&
       leanOf(phrase, page) < 0.1 &&
       !CLOCK.test(phrase.text) &&
       !HEADER_LABEL.test(phrase.text),
@@ -61,11 +64,11 @@ function headsCroppedPicture(name: Phrase, below: Row[], page: RecognisedPage): 
 function withoutHeader(all: Row[], page: RecognisedPage): Pick<Frame, 'rows' | 'name'> {
   const rows = all.filter((row) => !isStatusBar(row, page));
   const isInHeader = (row: Row): boolean => middleOf(row) < page.width * HEADER_DEPTH;
-  const nameRow = rows.find((row) => isInHeader(row) && nameIn(row, page));
+  const nameRow = rows.find((row) => middleOf(row) < page.width * NAME_DEPTH && nameIn(row, page));
   const name = nameRow && nameIn(nameRow, page);
   if (!name) return { rows };
 
-  const below = rows.slice(rows.indexOf(nameRow) + 1);
+  const below = rows.filter((row) => row !== nameRow && middleOf(row) > name.bottom);
   if (rows.length === all.length && !headsCroppedPicture(name, below, page)) return { rows };
   const isLabel = (row: Row): boolean =>
     row.phrases.some(
@@ -73,7 +76,11 @@ function withoutHeader(all: Row[], page: RecognisedPage): Pick<Frame, 'rows' | '
         HEADER_LABEL.test(phrase.text) ||
         (Math.abs(phrase.left - name.left) < name.size / 2 && phrase.top - name.bottom < name.size * 0.8),
     );
-  return { rows: below.filter((row) => !(isInHeader(row) && isLabel(row))), name: NAME.exec(name.text)?.[0] };
+  const header = below.filter((row) => isInHeader(row) && isLabel(row)).at(-1) ?? name;
+  return {
+    rows: below.filter((row) => middleOf(row) > header.bottom),
+    name: NAME.exec(name.text)?.[0].replace(SMALL_LIKE_ITS_CAPITAL, (letter) => letter.toUpperCase()),
+  };
 }
 
 /** A few characters spread thinly over the whole width, in any alphabet. */

@@ -3,7 +3,7 @@ import { type Bubble, bubblesOf, isSmallPrint } from './bubbles.ts';
 import { frameOf, isWholeScreen } from './frame.ts';
 import { leanOf, middleOf, type RecognisedPage, widthOf } from './page.ts';
 import { isLegible, rowsOf } from './rows.ts';
-import { type TextLine, textLineOf } from './textLines.ts';
+import { type TextLine, textLinesOf } from './textLines.ts';
 import { bodySizeOf } from './typeSize.ts';
 import { CLOCK } from './wording.ts';
 
@@ -14,26 +14,44 @@ export interface PageReading {
 
 // In page widths. The match's text starts near the left edge, or after an avatar.
 const FURTHEST_LEFT_COLUMN = 0.22;
+const RIGHT_COLUMN = 0.86;
 const CENTRED = 0.025;
+const NARROWEST_WRAPPED_TEXT = 0.4;
 const WIDEST_BUBBLE_TEXT = 0.84;
 
 /** Where the match's messages start. A wide bubble may lean either way, but its left edge tells. */
-function leftColumnOf(bubbles: Bubble[], page: RecognisedPage): number {
+function leftColumnOf(bubbles: Bubble[], page: RecognisedPage): number | undefined {
   const starts = bubbles
-    .filter((bubble) => bubble.left < page.width * FURTHEST_LEFT_COLUMN && leanOf(bubble, page) < 0)
+    .filter((bubble) => bubble.left < page.width * FURTHEST_LEFT_COLUMN)
+    .filter(
+      (bubble) =>
+        leanOf(bubble, page) < 0 || (bubble.lines.length === 1 && bubble.right < page.width * RIGHT_COLUMN),
+    )
     .map((bubble) => bubble.left);
   const company = (start: number): number =>
     starts.filter((other) => Math.abs(other - start) < page.width / 100).length;
-  return starts.sort((a, b) => company(b) - company(a) || a - b)[0] ?? -Infinity;
+  return starts.sort((a, b) => company(b) - company(a) || a - b)[0];
 }
 
 /** Undefined for centred text, which is the app speaking. */
 function speakerOf(bubble: Bubble, column: number, page: RecognisedPage): Turn['speaker'] | undefined {
   if (Math.abs(bubble.left - column) < page.width * 0.015) return 'them';
-  if (bubble.lines.every((line) => !line.hasTime && Math.abs(leanOf(line, page)) < CENTRED)) return undefined;
+  const isCentred = bubble.lines.every(
+    (line) => Math.abs(leanOf({ ...line, right: line.reach }, page)) < CENTRED,
+  );
+  if (isCentred && widthOf(bubble) < page.width * NARROWEST_WRAPPED_TEXT) return undefined;
   const startsLeft = bubble.left < Math.max(page.width * FURTHEST_LEFT_COLUMN, column + page.width * 0.07);
   const lean = leanOf(bubble, page);
-  return lean < -0.1 || (startsLeft && lean < -CENTRED) ? 'them' : 'me';
+  return lean < -0.1 || (startsLeft && lean < -CENTRED * 2) ? 'them' : 'me';
+}
+
+function isDraft(lowest: Bubble, draftBelow: number, column: number, page: RecognisedPage): boolean {
+  // A picture cropped just under the match's last message has no room for an input field.
+  const endsCrop =
+    Math.abs(lowest.left - column) < page.width * 0.005 && page.height - lowest.bottom < page.width * 0.08;
+  return (
+    !endsCrop && lowest.left < page.width * 0.3 && lowest.lines.some((line) => middleOf(line) > draftBelow)
+  );
 }
 
 /** Articles fill the width, and settings pair labels with values. */
@@ -50,15 +68,13 @@ export function readPage(page: RecognisedPage): PageReading {
     (phrase) => Math.abs(leanOf(phrase, page)) > CENTRED && !/^\d/.test(phrase.text),
   );
   const bodySize = bodySizeOf(offCentre.length > 0 ? offCentre : phrases);
-  const lines = rows.flatMap((row) => textLineOf(row, bodySize) ?? []);
+  const lines = textLinesOf(rows, bodySize);
 
   const bubbles = bubblesOf(lines, bodySize, name);
+  const column = leftColumnOf(bubbles.slice(0, -1), page) ?? leftColumnOf(bubbles, page) ?? -Infinity;
   const lowest = bubbles.at(-1);
-  const isDraft =
-    lowest && lowest.left < page.width * 0.3 && lowest.lines.some((line) => middleOf(line) > draftBelow);
-  if (isDraft) bubbles.pop();
+  if (lowest && isDraft(lowest, draftBelow, column, page)) bubbles.pop();
 
-  const column = leftColumnOf(bubbles, page);
   const turns = bubbles.flatMap((bubble) => {
     const speaker = speakerOf(bubble, column, page);
     return speaker ? { speaker, text: bubble.lines.map((line) => line.text).join(' ') } : [];
@@ -67,7 +83,7 @@ export function readPage(page: RecognisedPage): PageReading {
   // Text down the left alone could be any list, unless something else says chat or the user cropped to it.
   const isChat =
     hasInput ||
-    turns.some((turn) => turn.speaker === 'me') ||
+    bubbles.some((bubble) => leanOf(bubble, page) > CENTRED * 2) ||
     lines.some((line) => line.hasTime || (isSmallPrint(line, bodySize) && CLOCK.test(line.text))) ||
     !isWholeScreen(page);
   const hasWords = turns.some((turn) => /\p{L}{2}/u.test(turn.text));

@@ -26,7 +26,9 @@ export interface Row extends Box {
 }
 
 const WIDEST_SPACE_EMS = 0.6;
+export const SURE = 0.9;
 const LEAST_CONFIDENCE = 0.55;
+const EMOJI_REMAINS = /^[©®™°«»]*$/;
 
 export function phraseOf(words: RecognisedWord[]): Phrase {
   const letters = words.reduce((sum, word) => sum + word.text.length, 0);
@@ -40,30 +42,43 @@ export function phraseOf(words: RecognisedWord[]): Phrase {
 }
 
 /** False for what icons, avatars and half-hidden lines are read as. */
-export function isLegible({ text, confidence }: Phrase): boolean {
-  return confidence >= LEAST_CONFIDENCE && /[\p{L}\p{N}?]/u.test(text);
+export function isLegible({ text, confidence, words }: Phrase): boolean {
+  const hasSureWord = words.some((word) => word.text.length > 3 && (word.confidence ?? 1) > SURE);
+  return (confidence >= LEAST_CONFIDENCE || hasSureWord) && /[\p{L}\p{N}?]/u.test(text);
 }
 
-/** In sans-serif type, a capital I is a bare stroke. */
-function mendStrokes(text: string): string {
+/** In sans-serif type, a capital I is a bare stroke, like an l, a bar or a thin 1. */
+function mendStrokes(word: RecognisedWord): string {
+  const text = cleanText(word.text);
+  if (/^[1[\]]$/.test(text) && widthOf(word) < heightOf(word) / 4) return 'I';
   return text
-    .replace(/^[|l](?=$|['’](?:m|d|ll|ve)\b)|^\|(?=\p{L})/u, 'I')
-    .replace(/^I['’][I|l]{1,2}$/, "I'll");
+    .replace(/^[|l1](?=['’](?:m|d|ll|ve)\b)|^[|l]$|^\|(?=\p{L})|^l(?=(?:t|f|ts|t['’]s|ll|m)$)/u, 'I')
+    .replace(/^[Il|1](['’])[Il|1]{1,2}$/, 'I$1ll');
+}
+
+/** Gathers lines around the longest one at their height, so that an icon between two cannot join them. */
+function levelsOf(lines: Phrase[], size: number): Phrase[][] {
+  const levels: [Phrase, ...Phrase[]][] = [];
+  for (const line of [...lines].sort((a, b) => b.text.length - a.text.length)) {
+    const level = levels.find(([longest]) => Math.abs(middleOf(line) - middleOf(longest)) < size * 0.55);
+    if (level) level.push(line);
+    else levels.push([line]);
+  }
+  return levels.sort(([a], [b]) => middleOf(a) - middleOf(b));
 }
 
 export function rowsOf(page: RecognisedPage): Row[] {
   const lines = page.lines
     .map((words) =>
       words
-        .map((word) => ({ ...word, text: mendStrokes(cleanText(word.text)) }))
-        .filter((word) => word.text && widthOf(word) > 0 && heightOf(word) > 0),
+        .map((word) => ({ ...word, text: mendStrokes(word) }))
+        .filter((word) => !EMOJI_REMAINS.test(word.text) && widthOf(word) > 0 && heightOf(word) > 0),
     )
     .filter((words) => words.length > 0)
-    .map(phraseOf)
-    .sort((a, b) => middleOf(a) - middleOf(b));
-  const size = bodySizeOf(lines.flatMap((line) => line.words).map((word) => phraseOf([word])));
+    .map(phraseOf);
+  const size = bodySizeOf(lines);
 
-  return runsOf(lines, (line, above) => middleOf(line) - middleOf(above) < size / 2).map((level) => {
+  return levelsOf(lines, size).map((level) => {
     const words = level.flatMap((line) => line.words).sort((a, b) => a.left - b.left);
     const phrases = runsOf(words, (word, before) => word.left - before.right < size * WIDEST_SPACE_EMS);
     return { ...boxAround(words), text: phraseOf(words).text, phrases: phrases.map(phraseOf) };

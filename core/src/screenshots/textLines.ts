@@ -1,5 +1,5 @@
-import { boxAround, heightOf, type RecognisedWord, runsOf } from './page.ts';
-import { isLegible, type Phrase, phraseOf, type Row } from './rows.ts';
+import { boxAround, heightOf, middleOf, type RecognisedWord, runsOf } from './page.ts';
+import { isLegible, type Phrase, phraseOf, type Row, SURE } from './rows.ts';
 import { typeSizeOf } from './typeSize.ts';
 
 /** The main text of a row, without the icons and the time beside it. */
@@ -12,7 +12,7 @@ export interface TextLine extends Phrase {
 }
 
 // The colon is often lost, and delivery ticks are read as a few stray characters.
-const TIME = /^(?:\p{L}{4,10} )?\d{1,2}[:.]?\d\d(?: ?[ap]\.? ?m\.?)?(?: ?\S{1,3}){0,2}$/iu;
+const TIME = /^(?:\p{L}{4,10} )?(?:\d{1,2}\.?\d\d|\w{1,2}:\d\d?)(?: ?[ap]\.? ?m\.?)?(?: ?\S{1,3}){0,2}$/iu;
 const LONGEST_TIME_WORDS = 5;
 /** Emoji leave a hole in their line. */
 const WIDEST_HOLE_EMS = 4.5;
@@ -25,11 +25,11 @@ function startsTime(words: RecognisedWord[], index: number, bodySize: number): b
   if (!TIME.test(rest.text)) return false;
   const gap = (first.left - before.right) / bodySize;
   const isSmall = typeSizeOf([first]) < bodySize * 0.85 || heightOf(first) < bodySize * 0.6;
-  return /^\d/.test(first.text) ? gap > 0.7 || (gap > 0.3 && isSmall) : gap > 0.45 && isSmall;
+  return /\d/.test(first.text) ? gap > 0.7 || (gap > 0.3 && isSmall) : gap > 0.45 && isSmall;
 }
 
-export function textLineOf(row: Row, bodySize: number): TextLine | undefined {
-  const words = row.phrases.flatMap((phrase) => phrase.words);
+function textLineOf(row: Row, bodySize: number): TextLine | undefined {
+  const words = row.phrases.slice(row.phrases.findIndex(isLegible)).flatMap((phrase) => phrase.words);
   const time = words.find((_, index) => startsTime(words, index, bodySize));
   const phrases = row.phrases
     .map((phrase) => phrase.words.filter((word) => !time || word.left < time.left))
@@ -37,11 +37,11 @@ export function textLineOf(row: Row, bodySize: number): TextLine | undefined {
     .map(phraseOf)
     .filter(isLegible);
   const longest = Math.max(...phrases.map(({ text }) => text.length));
-  const isStray = ({ text, confidence }: Phrase): boolean =>
-    text.length < Math.min(3, longest) && confidence < 0.9;
+  const isIcon = ({ text, confidence, size }: Phrase): boolean =>
+    text.length < 3 && (size > bodySize * 1.3 || (text.length < longest && confidence < SURE));
 
   const [main, neighbour] = runsOf(
-    phrases.filter((phrase) => !isStray(phrase)),
+    phrases.filter((phrase) => !isIcon(phrase)),
     (phrase, before) =>
       phrase.left - before.right < bodySize * WIDEST_HOLE_EMS && phrase.size > before.size * 0.82,
   )
@@ -59,4 +59,19 @@ export function textLineOf(row: Row, bodySize: number): TextLine | undefined {
 
 export function isTime(line: TextLine): boolean {
   return TIME.test(line.text);
+}
+
+/** A time that did not fit beside its message's last line sits just below it, at the bubble's right edge. */
+function isTimeOf(line: TextLine, below: TextLine, bodySize: number): boolean {
+  const isClose = middleOf(below) - middleOf(line) < bodySize * 1.7;
+  return (
+    isClose && isTime(below) && below.left > line.left + bodySize * 2 && below.right > line.right - bodySize
+  );
+}
+
+export function textLinesOf(rows: Row[], bodySize: number): TextLine[] {
+  const lines = rows.flatMap((row) => textLineOf(row, bodySize) ?? []);
+  return runsOf(lines, (below, line) => isTimeOf(line, below, bodySize)).map(([line, time]) =>
+    time ? { ...line, reach: Math.max(line.reach, time.right), hasTime: true } : line,
+  );
 }

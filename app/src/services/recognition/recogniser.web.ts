@@ -1,12 +1,14 @@
 import type { RecognisedPage } from '@reply-coach/core';
 import type { Worker } from 'tesseract.js';
-import { inkOf } from './ink/inkOf';
-import { loadGreyImage, toPortableGreymap } from './ink/greyImage';
+import { loadScreenshot, toPortableGreymap } from './ink/greyImage';
+import { findMarks } from './ink/marks';
+import { type Sheet, typeset } from './ink/typeset';
 import type { Picture, RecognisePages } from './types';
 
 const ASSETS = '/app/ocr';
-/** Each worker holds its own copy of the model, about 80 MB. */
+/** Each worker holds its own copy of the model. */
 const MOST_WORKERS = 3;
+const LINE_LEVEL = '4';
 
 export const canRecogniseText = true;
 
@@ -25,26 +27,28 @@ async function startWorker(): Promise<Worker> {
   });
 }
 
+/** Tesseract's table has a row for each line, followed by one for each of its words. */
+function linesOf(table: string, sheet: Sheet): RecognisedPage['lines'] {
+  const lines: RecognisedPage['lines'] = [];
+  for (const cells of table.split('\n').map((row) => row.split('\t'))) {
+    const [level, text = ''] = [cells[0], cells[11]];
+    const [left = 0, top = 0, width = 0, height = 0, confidence = 0] = cells.slice(6, 11).map(Number);
+    if (level === LINE_LEVEL) lines.push([]);
+    const box = text && sheet.originOf({ left, top, right: left + width, bottom: top + height });
+    if (box) lines.at(-1)?.push({ ...box, text, confidence: confidence / 100 });
+  }
+  return lines;
+}
+
 async function recognise(picture: Picture, starting: Promise<Worker>): Promise<RecognisedPage> {
-  const ink = await inkOf(await loadGreyImage(picture.uri));
+  const screenshot = await loadScreenshot(picture.uri);
+  const sheet = typeset(await findMarks(screenshot));
   const worker = await starting;
-  // The ink is always dark on white, so a second try in negative would only cost time.
+  // The sheet is always dark on white, so a second try in negative would only cost time.
   await worker.setParameters({ tessedit_do_invert: '0', user_defined_dpi: '300' });
-  const { data } = await worker.recognize(toPortableGreymap(ink), {}, { text: false, blocks: true });
-  const lines = (data.blocks ?? [])
-    .flatMap((block) => block.paragraphs)
-    .flatMap((paragraph) => paragraph.lines)
-    .map(({ words }) =>
-      words.map(({ text, confidence, bbox }) => ({
-        text,
-        confidence: confidence / 100,
-        left: bbox.x0,
-        top: bbox.y0,
-        right: bbox.x1,
-        bottom: bbox.y1,
-      })),
-    );
-  return { width: ink.width, height: ink.height, lines };
+  // Asking for blocks instead would throw on a picture with no text.
+  const { data } = await worker.recognize(toPortableGreymap(sheet), {}, { text: false, tsv: true });
+  return { width: screenshot.width, height: screenshot.height, lines: linesOf(data.tsv ?? '', sheet) };
 }
 
 export const recognisePages: RecognisePages = async (pictures, onPage) => {

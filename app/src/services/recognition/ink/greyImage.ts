@@ -5,13 +5,18 @@ export interface GreyImage {
   pixels: Uint8Array;
 }
 
+export interface Screenshot extends GreyImage {
+  /** How much redder than blue each pixel is; zero for greys and cold colours. */
+  warmth: Uint8Array;
+}
+
 /** Makes a phone's text about 36 pixels high. Larger is slower and reads no better. */
 const PHONE_WIDTH = 900;
 /** Wider pictures come from a tablet or a desktop, whose text is small for their width. */
 const WIDEST_PHONE = 1500;
 const DESKTOP_WIDTH = 1800;
 
-export async function loadGreyImage(uri: string): Promise<GreyImage> {
+export async function loadScreenshot(uri: string): Promise<Screenshot> {
   const image = new Image();
   image.src = uri;
   await image.decode();
@@ -25,11 +30,14 @@ export async function loadGreyImage(uri: string): Promise<GreyImage> {
   const { data } = context.getImageData(0, 0, width, height);
 
   const pixels = new Uint8Array(width * height);
+  const warmth = new Uint8Array(width * height);
   for (let at = 0; at < pixels.length; at++) {
-    pixels[at] =
-      (77 * (data[at * 4] ?? 0) + 150 * (data[at * 4 + 1] ?? 0) + 29 * (data[at * 4 + 2] ?? 0)) >> 8;
+    const red = data[at * 4] ?? 0;
+    const blue = data[at * 4 + 2] ?? 0;
+    pixels[at] = (77 * red + 150 * (data[at * 4 + 1] ?? 0) + 29 * blue) >> 8;
+    warmth[at] = Math.max(0, red - blue);
   }
-  return { width, height, pixels };
+  return { width, height, pixels, warmth };
 }
 
 /** The one format that Tesseract reads and that takes no time to encode. */
