@@ -21,6 +21,7 @@ test.each([
   [{ PUBLIC_URL: 'coach.example' }, 'PUBLIC_URL is invalid'],
   [{ PUBLIC_URL: 'https://example.com/coach' }, 'PUBLIC_URL is invalid: must have no path'],
   [{ AI_EXTRA_BODY: '{store' }, 'AI_EXTRA_BODY is invalid: must be a JSON object'],
+  [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY is invalid'],
   [{ IMAGE_MODEL: 'any' }, 'IMAGE_BASE_URL is missing'],
   [{ APPLE_TEAM_ID: 'TEAM' }, 'APPLE_PRIVATE_KEY is missing'],
   [{ APPLE_PRIVATE_KEY: 'key.p8' }, 'APPLE_PRIVATE_KEY is invalid'],

@@ -21,6 +21,14 @@ const jsonObject = z
   })
   .pipe(z.record(z.string(), z.json(), 'must be a JSON object'));
 
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+const proxyList = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
+    'must list addresses, CIDR ranges or "loopback"',
+  );
+
 const signingKey = z
   .string()
   .overwrite((pem) => pem.replaceAll('\\n', '\n'))
@@ -41,7 +49,7 @@ export const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress.regex(/^[^/]*(\/\/[^/?#]+)?$/, 'must have no path').optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxyList.optional(),
   WEB_DIR: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
 

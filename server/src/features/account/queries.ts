@@ -6,6 +6,7 @@ import { signInRequests } from '../../db/schema/auth.ts';
 import { coachMessages } from '../../db/schema/coach.ts';
 import { history, savedReplies } from '../../db/schema/matches.ts';
 import { practiceChats } from '../../db/schema/practice.ts';
+import { usage } from '../../db/schema/usage.ts';
 import { users } from '../../db/schema/users.ts';
 import { queueRevocation } from '../auth/apple.ts';
 
@@ -31,6 +32,8 @@ export function deleteChats(db: Database, userId: string): Promise<void> {
 /** Every table that has a user id cascades from this one row. */
 export function deleteAccount(db: Database, userId: string, now: Date): Promise<void> {
   return db.transaction(async (tx) => {
+    // An AI call that is saving locks usage, then the user. The same order here avoids a deadlock.
+    await tx.delete(usage).where(eq(usage.userId, userId));
     const user = firstOrNotFound(await tx.delete(users).where(eq(users.id, userId)).returning());
     await tx.delete(signInRequests).where(eq(signInRequests.email, user.subject));
     if (user.appleRefreshToken) await queueRevocation(tx, user.appleRefreshToken, now);
