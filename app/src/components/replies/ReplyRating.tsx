@@ -1,0 +1,34 @@
+import type { ReplyDraft } from '@reply-coach/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../shared/AppText';
+import { Column, Row } from '../shared/Layout';
+import { ScoreBar } from '../shared/ScoreBar';
+import { Tag } from '../shared/Tag';
+
+/** A reply's style and its estimated chance of getting an answer. */
+export function ReplyRating({ option, isTop }: { option: ReplyDraft; isTop: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { style, likelihood } = option;
+  return (
+    <Row spreads>
+      <Row wraps gap="xs" style={styles.tags}>
+        {style !== 'ranked' && <Tag label={t(`replies.styles.${style}`)} />}
+        {isTop && <Tag tone="accent" icon="star" label={t('replies.best')} />}
+      </Row>
+      <Column gap="xxs" style={styles.estimate}>
+        <AppText variant="caption" color="secondary" style={styles.figure}>
+          <AppText variant="tag">{t('replies.likelihood', { likelihood })}</AppText> {t('replies.estimate')}
+        </AppText>
+        <ScoreBar value={likelihood} label={t('replies.likelihoodLabel')} />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  tags: { flexShrink: 1 },
+  estimate: { minWidth: 84 },
+  figure: { textAlign: 'right' },
+});

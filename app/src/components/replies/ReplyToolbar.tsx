@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MatchPicker } from '../matches/MatchPicker';
+import { Button } from '../shared/Button';
+import { Row } from '../shared/Layout';
+
+/** The top row of Generate and Analyse. */
+export function ReplyToolbar(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Row spreads>
+      <MatchPicker />
+      <Button
+        isSmall
+        kind="plain"
+        icon="clock"
+        label={t('history.title')}
+        onPress={() => navigate('History')}
+      />
+    </Row>
+  );
+}

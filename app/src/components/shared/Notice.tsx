@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, type Tone, tones, useColors } from '../../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+
+interface Props {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  text?: string | null;
+}
+
+/** A tinted card for something that the user should read before going on. */
+export function Notice({ tone, icon, title, text, children }: PropsWithChildren<Props>): ReactNode {
+  const { ink, tint } = tones[tone];
+  const colors = useColors();
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[tone === 'neutral' ? 'surface' : tint] }]}
+    >
+      <View style={styles.icon}>
+        <Icon name={icon} size={18} color={ink} />
+      </View>
+      <Column fills gap="xs">
+        {title && (
+          <AppText variant="strong" color={ink}>
+            {title}
+          </AppText>
+        )}
+        {text ? <AppText>{text}</AppText> : null}
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: spacing.m, padding: spacing.l, borderRadius: radius.card },
+  icon: { paddingTop: spacing.xxs },
+});

@@ -1,0 +1,38 @@
+import type { HistoryEntry, Outcome } from '@reply-coach/core';
+import { useState } from 'react';
+import type { StreamOptions } from '../services/stream';
+import { type AiCall, useAiCall } from './useAiCall';
+import { useDraft } from './useDraft';
+import { useHistoryCache, useHistoryEntry } from './useHistory';
+
+export interface StreamedEntry<Request, Part, Entry> extends AiCall<Request> {
+  /** What has arrived of the pending answer. */
+  parts: Part[];
+  /** The last finished answer, which survives a restart. */
+  entry: Entry | undefined;
+}
+
+/** A generation or an analysis, from its first streamed part to its place in History. */
+export function useStreamedEntry<Request, Part, Entry extends HistoryEntry>(
+  kind: Entry['kind'],
+  call: (request: Request, options: StreamOptions<Part>) => Promise<Outcome<Entry>>,
+  onSaved?: (request: Request) => void,
+): StreamedEntry<Request, Part, Entry> {
+  const history = useHistoryCache();
+  const [entryId, setEntryId] = useDraft<string | null>(`chats.${kind}.entryId`, null);
+  const [parts, setParts] = useState<Part[]>([]);
+
+  const aiCall = useAiCall({
+    call(request: Request, idempotencyKey) {
+      setParts([]);
+      return call(request, { idempotencyKey, onParts: setParts });
+    },
+    async onResult(entry, request) {
+      await history.add(entry);
+      setEntryId(entry.id);
+      onSaved?.(request);
+    },
+  });
+
+  return { ...aiCall, parts, entry: useHistoryEntry(entryId) as Entry | undefined };
+}

@@ -1,0 +1,11 @@
+import account from './account.json';
+import analyse from './analyse.json';
+import common from './common.json';
+import generate from './generate.json';
+
+export const en = {
+  ...common,
+  ...account,
+  ...generate,
+  ...analyse,
+};

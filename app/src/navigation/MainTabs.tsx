@@ -1,0 +1,45 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useState } from 'react';
+import { TabBar } from '../components/navigation/TabBar';
+import { useDraft } from '../hooks/useDraft';
+import { useHistory } from '../hooks/useHistory';
+import { useMatches } from '../hooks/useMatches';
+import AnalyseScreen from '../screens/Analyse/AnalyseScreen';
+import CoachScreen from '../screens/Coach/CoachScreen';
+import GenerateScreen from '../screens/Generate/GenerateScreen';
+import PracticeScreen from '../screens/Practice/PracticeScreen';
+import ProfileOptimizerScreen from '../screens/ProfileOptimizer/ProfileOptimizerScreen';
+import type { MainTabParamList } from '../types/navigation';
+
+const Tabs = createBottomTabNavigator<MainTabParamList>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
+
+/** Loads the lists that must read offline even if the user has not opened them yet. */
+function OfflineCopies(): null {
+  useHistory();
+  useMatches();
+  return null;
+}
+
+export function MainTabs(): ReactNode {
+  const [lastTab, setLastTab] = useDraft<keyof MainTabParamList>('lastTab', 'Coach');
+  const [firstTab] = useState(lastTab);
+  return (
+    <>
+      <OfflineCopies />
+      <Tabs.Navigator
+        initialRouteName={firstTab}
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+        screenListeners={({ route }) => ({ focus: () => setLastTab(route.name) })}
+      >
+        <Tabs.Screen name="Coach" component={CoachScreen} />
+        <Tabs.Screen name="Generate" component={GenerateScreen} />
+        <Tabs.Screen name="Analyse" component={AnalyseScreen} />
+        <Tabs.Screen name="Practice" component={PracticeScreen} />
+        <Tabs.Screen name="Profile" component={ProfileOptimizerScreen} />
+      </Tabs.Navigator>
+    </>
+  );
+}

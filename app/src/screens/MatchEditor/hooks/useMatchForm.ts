@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { LIMITS, type Match, type MatchInput } from '@reply-coach/core';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import { useFeedback } from '../../../contexts/feedback/FeedbackProvider';
+import { queryKeys } from '../../../hooks/queryKeys';
+import { type Form, optionalTextRule, requiredTextRule, useForm } from '../../../hooks/useForm';
+import { usePickedMatch } from '../../../hooks/useMatches';
+import { useListCache } from '../../../hooks/usePagedList';
+import { matchService } from '../../../services/matchService';
+
+const rules = object({
+  alias: requiredTextRule(LIMITS.alias),
+  platform: optionalTextRule(LIMITS.platform),
+  notes: optionalTextRule(LIMITS.notes),
+});
+
+type MatchValues = Record<'alias' | 'platform' | 'notes', string>;
+
+interface MatchForm extends Pick<Form<MatchValues, unknown>, 'field' | 'errors'> {
+  save: () => void;
+  askToDelete: () => Promise<void>;
+  isSaving: boolean;
+  error: Error | null;
+}
+
+export function useMatchForm(match: Match | undefined, shouldPick: boolean): MatchForm {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const navigation = useNavigation();
+  const matches = useListCache<Match>(queryKeys.matches);
+  const [, pick] = usePickedMatch();
+  const initial = { alias: match?.alias ?? '', platform: match?.platform ?? '', notes: match?.notes ?? '' };
+  const form = useForm(`match.${match?.id ?? 'new'}`, initial, rules);
+
+  function close(): void {
+    form.discard();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+  const saving = useMutation({
+    async mutationFn(input: MatchInput) {
+      if (match) return matches.replace(await matchService.edit(match.id, input));
+      const added = await matchService.add(input);
+      await matches.add(added);
+      if (shouldPick) pick(added.id);
+    },
+    onSuccess: close,
+  });
+  const deleting = useMutation({
+    mutationFn: matchService.delete,
+    async onSuccess(_, id) {
+      close();
+      await matches.remove(id);
+    },
+  });
+
+  return {
+    field: form.field,
+    errors: form.errors,
+    save() {
+      const valid = form.validate();
+      if (valid) saving.mutate({ ...valid, platform: valid.platform || null });
+    },
+    async askToDelete() {
+      if (!match) return;
+      const title = t('matches.deleteTitle', { alias: match.alias });
+      if (await confirm({ title, body: t('matches.deleteBody'), action: t('common.delete') })) {
+        deleting.mutate(match.id);
+      }
+    },
+    isSaving: saving.isPending || deleting.isPending,
+    error: saving.error ?? deleting.error,
+  };
+}

@@ -1,0 +1,80 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { LIMITS, type Usage } from '@reply-coach/core';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/shared/AppText';
+import { Avatar } from '../../components/shared/Avatar';
+import { Card } from '../../components/shared/Card';
+import { Entrance } from '../../components/shared/Entrance';
+import { Icon } from '../../components/shared/Icon';
+import { IconButton } from '../../components/shared/IconButton';
+import { Row } from '../../components/shared/Layout';
+import { Screen } from '../../components/shared/Screen';
+import { ScrollBody } from '../../components/shared/ScrollBody';
+import { useUsage } from '../../hooks/useAccount';
+import { t } from '../../i18n';
+import { formatTimeLeft } from '../../i18n/dates';
+import { describePlan } from '../../i18n/plan';
+import { useColors } from '../../theme';
+import type { RootStackParamList } from '../../types/navigation';
+import { CurrentPlan } from './CurrentPlan';
+import { useStyles } from './Paywall.styles';
+import { PlanPicker } from './PlanPicker';
+
+const BENEFITS = ['messages', 'practice', 'photos', 'optimizer'] as const;
+
+function headline(usage: Usage | undefined, reason: 'limit' | 'locked' | undefined): [string, string] {
+  if (usage?.tier === 'premium') return [t('paywall.activeTitle'), describePlan(usage)];
+  if (usage && reason === 'limit') {
+    const text = t('paywall.limitText', {
+      count: LIMITS.freeMessagesPerDay,
+      wait: formatTimeLeft(usage.resetsAt),
+    });
+    return [t('paywall.limitTitle'), text];
+  }
+  return [t('paywall.title'), reason === 'locked' ? t('paywall.lockedText') : t('paywall.text')];
+}
+
+export default function PaywallScreen({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'Paywall'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  const usage = useUsage();
+  const [title, text] = headline(usage, route.params?.reason);
+
+  const header = (
+    <>
+      <LinearGradient colors={[colors.accentTint, colors.page]} style={styles.backdrop} />
+      <View style={styles.closeBar}>
+        <IconButton icon="x" size={24} label={t('common.close')} onPress={navigation.goBack} />
+      </View>
+    </>
+  );
+  return (
+    <Screen header={header}>
+      <ScrollBody>
+        <Entrance style={styles.hero}>
+          <Avatar size={56} icon="star" fill="accentFill" />
+          <AppText variant="display" level={1} isCentred>
+            {title}
+          </AppText>
+          <AppText isCentred>{text}</AppText>
+        </Entrance>
+        <Card>
+          {BENEFITS.map((benefit) => (
+            <Row key={benefit} gap="m">
+              <Icon name="check" size={18} color="accent" />
+              <AppText>{t(`paywall.benefits.${benefit}`, { photos: LIMITS.photosPerMonth })}</AppText>
+            </Row>
+          ))}
+        </Card>
+        {usage?.tier === 'premium' ? <CurrentPlan /> : <PlanPicker />}
+      </ScrollBody>
+    </Screen>
+  );
+}

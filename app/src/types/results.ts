@@ -1,0 +1,11 @@
+import type { Analysis, ReplyDraft, ReplySet } from '@reply-coach/core';
+
+/** A set of replies, finished or still arriving. It has an `id` once it is saved. */
+export interface RepliesView extends Partial<Omit<ReplySet, 'options'>> {
+  options: ReplyDraft[];
+}
+
+/** An analysis, finished or still arriving. What the device counted is there from the start. */
+export type AnalysisView = RepliesView &
+  Partial<Omit<Analysis, 'options'>> &
+  Pick<Analysis, 'transcript' | 'signals' | 'didWell' | 'toFix'>;
