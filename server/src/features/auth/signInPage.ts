@@ -3,20 +3,20 @@ import { SIGN_IN_MINUTES } from './sessions.ts';
 
 const STYLE = `
 :root { color-scheme: light dark; --violet: #7c57ff; }
-:root { --page: #f4f4f7; --card: #fff; --text: #17161c; --quiet: #5d5b6b; --link: #5b35dd; }
+:root { --page: #f3f3f3; --card: #fff; --text: #1a1a1a; --quiet: #5e5e5e; --link: #5b35dd; }
 @media (prefers-color-scheme: dark) {
-  :root { --page: #0f0e14; --card: #1c1b24; --text: #f4f3f9; --quiet: #aeabbe; --link: #b7a2ff; }
+  :root { --page: #181818; --card: #252525; --text: #fff; --quiet: #b0b0b0; --link: #b7a2ff; }
 }
 * { box-sizing: border-box; }
 body { display: grid; place-items: center; min-height: 100dvh; margin: 0; padding: 20px;
   background: var(--page); color: var(--text); font: 16px/1.5 Inter, system-ui, sans-serif; }
-main { width: 100%; max-width: 400px; padding: 32px 24px 16px; border-radius: 24px;
+main { width: 100%; max-width: 400px; padding: 32px 24px 16px; border-radius: 20px;
   background: var(--card); text-align: center; }
 svg { fill: var(--violet); }
-h1 { margin: 8px 0; font-size: 24px; line-height: 1.25; }
+h1 { margin: 8px 0; font-size: 24px; line-height: 1.25; text-wrap: balance; }
 p { margin: 0 0 24px; color: var(--quiet); }
 a { display: block; margin-bottom: 12px; padding: 12px 16px; border: 2px solid var(--violet);
-  border-radius: 16px; color: var(--link); font-weight: 600; text-decoration: none; }
+  border-radius: 8px; color: var(--link); font-weight: 600; text-decoration: none; }
 a:active { opacity: 0.8; }
 #app { background: var(--violet); color: #fff; }
 small { display: block; margin: 20px 0 16px; color: var(--quiet); font-size: 14px; }
@@ -44,9 +44,11 @@ export const SIGN_IN_PAGE = `<!doctype html>
 <title>Sign in to Reply Coach</title>
 <style>${STYLE}</style>
 <main>
-  <svg width="56" height="56" viewBox="0 0 56 56" aria-hidden="true">
-    <path d="M20 6h16a16 16 0 0 1 16 16v6a16 16 0 0 1-16 16H20L8 52V38.6A16 16 0 0 1 4 28v-6A16 16 0 0 1 20 6z"/>
-    <path fill="#fff" d="M28 35l-8.5-8.3a5.6 5.6 0 1 1 8.5-7.2 5.6 5.6 0 1 1 8.5 7.2z"/>
+  <svg width="72" height="72" viewBox="0 0 100 100" aria-hidden="true">
+    <circle cx="50" cy="50" r="50"/>
+    <path fill="#fff" opacity=".4" d="M25 28h27a14 14 0 0 1 0 28H39a14 14 0 0 1-14-14z"/>
+    <path fill="#fff" d="M48 41h12a16 16 0 0 1 16 16v16H48a16 16 0 0 1 0-32z"/>
+    <path d="M54.5 66L46 57.7a5.6 5.6 0 1 1 8.5-7.2 5.6 5.6 0 1 1 8.5 7.2z"/>
   </svg>
   <h1>Sign in to Reply Coach</h1>
   <div id="links" hidden>
