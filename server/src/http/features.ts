@@ -5,6 +5,7 @@ import { generateRoutes } from '../features/generate/routes.ts';
 import { historyRoutes } from '../features/history/routes.ts';
 import { matchRoutes } from '../features/matches/routes.ts';
 import { memoryRoutes } from '../features/memory/routes.ts';
+import { photoRoutes } from '../features/photos/routes.ts';
 import { statusRoutes } from '../features/status/routes.ts';
 import { profileRoutes } from '../features/profile/routes.ts';
 import { usageRoutes } from '../features/usage/routes.ts';
@@ -21,4 +22,5 @@ export const FEATURES: FeatureRoutes[] = [
   usageRoutes,
   generateRoutes,
   analyseRoutes,
+  photoRoutes,
 ];

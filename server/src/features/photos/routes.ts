@@ -1,0 +1,14 @@
+import { findOwned } from '../../db/owned.ts';
+import { photos } from '../../db/schema/photos.ts';
+import { type FeatureRoutes, idParams } from '../../http/feature.ts';
+
+export const photoRoutes: FeatureRoutes = (api, { db }) => {
+  api.get(
+    '/photos/:id',
+    { schema: { summary: 'Fetch one of your photos, as a JPEG', params: idParams } },
+    async ({ userId, params }, reply) => {
+      const { jpeg } = await findOwned(db, photos, userId, params.id);
+      return reply.type('image/jpeg').send(jpeg);
+    },
+  );
+};
