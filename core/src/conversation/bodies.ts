@@ -3,7 +3,7 @@ import { MEDIA_TURN } from '../vocabulary.ts';
 import type { Message } from './layouts/gather.ts';
 import { fold, trimVisible } from './lines.ts';
 import type { Stamp } from './stamps.ts';
-import { EDITED, FOOTER, MEDIA, MEDIA_TAPBACK, NOTICE, REPLY_TAG, TAPBACK } from './wording/notices.ts';
+import { EDITED, FOOTER, MEDIA, MEDIA_TAPBACK, NOTICE, TAPBACK } from './wording/notices.ts';
 
 /** Something that a person really sent. */
 export interface Bubble {
@@ -13,6 +13,8 @@ export interface Bubble {
 }
 
 const TRAILING_TAG = /([\u200E\u200F]?)(?:<([^<>]{4,60})>|\((\p{L}{6,12})\))$/u;
+/** `[In reply to Jo]` in any language, or a line of the message that is replied to. */
+const QUOTE_LINE = /^\[.*\]$|^>(?: |$)/;
 const QUOTATION = /^([^“„«"「]{0,40})[“„«"「](.+)[”“»"」]([^”“»"」]{0,40})$/s;
 /** A tapback shortens a long message, so only this much of it is compared. */
 const QUOTED_LENGTH = 16;
@@ -46,13 +48,15 @@ function readTexts(lines: readonly string[]): string[] {
   return [isMedia ? MEDIA_TURN : '', text].filter(Boolean);
 }
 
-/** The lines between a quoted reply above and an exporter's notes below. */
+/** The lines between a quoted reply above and the reactions below. */
 function ownLines(lines: readonly string[]): readonly string[] {
   if (lines.length < 2) return lines;
   const plain = lines.map(fold);
-  const start = plain.findIndex((line) => !REPLY_TAG.test(line) && !/^>(?: |$)/.test(line));
+  const start = plain.findIndex((line) => !QUOTE_LINE.test(line) || MEDIA.test(line));
   const end = plain.findIndex((line, index) => index > 0 && FOOTER.test(line));
-  return lines.slice(Math.max(start, 0), end < 0 ? undefined : end);
+  return lines
+    .slice(Math.max(start, 0), end < 0 ? undefined : end)
+    .filter((line, index) => index === 0 || readTapback(line) === null);
 }
 
 function withoutEditedTag(text: string): string {

@@ -1,7 +1,7 @@
 import { fold, tidy } from './lines.ts';
 import type { KnownNames } from './types.ts';
 import { DAY } from './wording/calendar.ts';
-import { APP, NOT_A_NAME, NOTE_HEAD, PRONOUNS, SAYS, YOU_SENT } from './wording/labels.ts';
+import { APP, ASIDE, COACH_NOTE, NOT_A_NAME, PRONOUNS, SAYS, YOU_SENT } from './wording/labels.ts';
 
 export type Pronoun = keyof typeof PRONOUNS;
 
@@ -12,7 +12,7 @@ const LONGEST_NAME = 40;
 const PHONE_OR_EMAIL = /^\+?\(?\d[\d ().‑-]{6,}$|^\S+@\S+\.\w+$/;
 const SENTENCE_MARKS = /[?!,;:"“”/。，？！]/;
 const STARTS_LOWER_CASE = /^\p{Ll}/u;
-const NAME_PARTICLE = /^(?:d[aeio]s?|del|der|van|von|la|le|al|el|bin)$/;
+const NAME_PARTICLE = /^(?:d[aeio]s?|del|der|van|von|la|le|al|el|bin|from)$/;
 const WORD_CORE = /[\p{L}\p{N}](?:.*[\p{L}\p{N}\p{M}])?/u;
 
 /** A label without its decoration: "**She said**" is "She", and "~ Noor" is "Noor". */
@@ -59,16 +59,15 @@ export function couldBeName(label: string): boolean {
   if (!/^\D/.test(label) || SENTENCE_MARKS.test(label) || label.split(' ').length > MOST_NAME_WORDS)
     return false;
   const plain = label.toLowerCase();
-  const isContactName = APP.test(plain.split(' ').slice(1).join(' '));
   return (
-    isContactName ||
-    !(NOT_A_NAME.test(plain) || NOTE_HEAD.test(plain) || (plain.length > 3 && DAY.test(plain)))
+    ![NOT_A_NAME, COACH_NOTE, ASIDE].some((words) => words.test(plain)) &&
+    !(plain.length > 3 && DAY.test(plain))
   );
 }
 
 /** One word, such as a handle, or several with capitals. */
 export function looksLikeName(label: string): boolean {
-  return couldBeName(label) && (!label.includes(' ') || isCapitalised(label));
+  return couldBeName(label) && (isCapitalised(label) || nameWords(label).length === 1);
 }
 
 /** True too in scripts that have no capitals. */

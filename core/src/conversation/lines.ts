@@ -1,5 +1,9 @@
+import { cleanText } from '../text.ts';
+
 /** A line with something visible on it. */
 export interface Line {
+  /** Its place in the paste. */
+  number: number;
   text: string;
   /** The text as `fold` leaves it, for comparing with known wording. */
   plain: string;
@@ -23,11 +27,18 @@ export function splitLines(paste: string): Line[] {
   let gap = 0;
   for (let index = 0; index < pieces.length; index += 2) {
     const piece = pieces[index] ?? '';
-    const span = VISIBLE_SPAN.exec(piece);
+    const span = cleanText(piece) ? VISIBLE_SPAN.exec(piece) : null;
     if (span) {
       const [text] = span;
-      const afterCrlf = pieces[index - 1] === '\r\n';
-      lines.push({ text, plain: fold(text), gap, margin: piece.slice(0, span.index), afterCrlf });
+      const margin = piece.slice(0, span.index);
+      lines.push({
+        number: lines.length,
+        text,
+        plain: fold(text),
+        gap,
+        margin,
+        afterCrlf: pieces[index - 1] === '\r\n',
+      });
     }
     gap = span ? 0 : gap + 1;
   }

@@ -1,7 +1,7 @@
 import { looksLikeName } from './labels.ts';
 import type { Line } from './lines.ts';
 import { hasYear, readStamp, type Stamp } from './stamps.ts';
-import { A_WHILE_AGO, EVENT, NOTICE, RECEIPT, SCREEN_WORDING } from './wording/notices.ts';
+import { A_WHILE_AGO, EVENT, MATCH_BANNER, NOTICE, RECEIPT, SCREEN_WORDING } from './wording/notices.ts';
 
 /** Whether a line is the app's own: a date, a receipt, a banner or a hint. */
 export function isScreenText(line: Line): boolean {
@@ -9,14 +9,10 @@ export function isScreenText(line: Line): boolean {
 }
 
 export function isAppWording(line: Line): boolean {
-  const { plain } = line;
-  return (
-    NOTICE.test(plain) ||
-    SCREEN_WORDING.test(plain) ||
-    A_WHILE_AGO.test(plain) ||
-    isReceipt(line) ||
-    isEvent(line)
+  const isWorded = [NOTICE, SCREEN_WORDING, MATCH_BANNER, A_WHILE_AGO].some((wording) =>
+    wording.test(line.plain),
   );
+  return isWorded || isReceipt(line) || isEvent(line);
 }
 
 /** The stamp of a line that divides a chat by day or time. "10/10" is a compliment, so it does not count. */
@@ -36,8 +32,6 @@ function isReceipt({ plain, text }: Line): boolean {
 
 /** "Ansel liked your photo" is an event; "I liked your photo" is a message. */
 function isEvent({ plain, text }: Line): boolean {
-  const subject = EVENT.exec(plain)?.[1];
-  return (
-    subject !== undefined && !/^(?:i|we|who)\b/.test(subject) && looksLikeName(text.slice(0, subject.length))
-  );
+  const subject = text.slice(0, EVENT.exec(plain)?.[1]?.length ?? 0);
+  return looksLikeName(subject) && !/^(?:[Ii]|[Ww]e)\b/.test(subject);
 }

@@ -1,5 +1,5 @@
 import { fold } from './lines.ts';
-import { AFTER_NOON, BEFORE_NOON, CONNECTOR, DAY, MONTHS } from './wording/calendar.ts';
+import { AFTER_NOON, BEFORE_NOON, CONNECTOR, DAY, DAY_OR_NAME, MONTHS } from './wording/calendar.ts';
 
 /** A date, a time or both, as written. The order of `numbers` is settled later, for the whole paste. */
 export interface Stamp {
@@ -23,7 +23,7 @@ const MOST_OTHER_WORDS = 3;
 const OTHER_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙０-９]/g;
 const DIGIT_ZEROS = [0xff10, 0xe50, 0x9e6, 0x966, 0x6f0, 0x660];
 
-const STAMP_CHARACTERS = /^[\p{L}\p{M}\d ,.،/:'·•()–—-]+$/u;
+const STAMP_CHARACTERS = /^[\p{L}\p{M}\d ,.،/:'·•()–-]+$/u;
 const CLOCK = /(?<!\d)([01]?\d|2[0-4])(?::| ?h ?)([0-5]\d)(?::([0-5]\d))?(?!\d)/;
 /** The last one wins, since a dotted date may stand before it. */
 const DOTTED_CLOCK =
@@ -39,7 +39,7 @@ export function readStamp(text: string): Stamp | null {
   const time = CLOCK.exec(plain) ?? (plain.includes(' ') ? DOTTED_CLOCK.exec(plain) : null);
   const rest = time ? `${plain.slice(0, time.index)} ${plain.slice(time.index + time[0].length)}` : plain;
   const words = rest.match(WORD) ?? [];
-  const otherWords = words.filter((word) => !isCalendarWord(word)).length;
+  const otherWords = words.filter((word) => !MONTHS.has(word) && !isDayOrTimeWord(word)).length;
   if (otherWords > (time ? MOST_OTHER_WORDS : 0)) return null;
 
   const numbers = (rest.match(/\d+/g) ?? []).map(Number);
@@ -48,7 +48,9 @@ export function readStamp(text: string): Stamp | null {
   const separator = /\d ?([./-]) ?\d/.exec(rest)?.[1];
   const hasDate = numbers.length <= 3 && Boolean(month ? numbers.length : separator);
   const hasDay = words.some((word) => DAY.test(word));
-  if (!hasDate && (numbers.length > 0 || otherWords > 0 || !(time || hasDay))) return null;
+  // Without a date, "May 7:30" is a person and a time.
+  const hasStrayParts = numbers.length > 0 || !words.every(isDayOrTimeWord);
+  if (!hasDate && (hasStrayParts || !(time || hasDay))) return null;
 
   const clock = time ? readClock(time, words) : undefined;
   return { numbers, month, separator, clock, hasDate, hasDay, hasOtherWords: otherWords > 0 };
@@ -64,6 +66,7 @@ export function hasYear({ numbers, month }: Stamp): boolean {
 
 function standardise(text: string): string {
   return fold(text)
+    .replace(DAY_OR_NAME, '')
     .replace(OTHER_DIGIT, (digit) => {
       const code = digit.charCodeAt(0);
       return String(code - (DIGIT_ZEROS.find((zero) => zero <= code) ?? code));
@@ -74,8 +77,8 @@ function standardise(text: string): string {
     .replace(/[上下]午|晚上|午[前後]/, ' $&');
 }
 
-function isCalendarWord(word: string): boolean {
-  return MONTHS.has(word) || [AFTER_NOON, BEFORE_NOON, DAY, CONNECTOR].some((wording) => wording.test(word));
+function isDayOrTimeWord(word: string): boolean {
+  return [AFTER_NOON, BEFORE_NOON, DAY, CONNECTOR].some((wording) => wording.test(word));
 }
 
 function readClock([, hours, minutes, seconds]: RegExpExecArray, words: string[]): Stamp['clock'] {

@@ -5,36 +5,53 @@ import { isAppWording, readDateLine } from '../screenText.ts';
 import { hasYear, type Stamp } from '../stamps.ts';
 import type { KnownNames } from '../types.ts';
 import { YOU_SENT } from '../wording/labels.ts';
+import { MATCH_BANNER } from '../wording/notices.ts';
 import type { Message } from './gather.ts';
-import { isTitle } from './labelled.ts';
+import { isTitle } from './notes.ts';
+
+/** Plans are made for the quarter hour. */
+const PLAN_MINUTES = 15;
+const APP_SPELLING = /^(?:T(?:oday|ODAY)|Y(?:esterday|ESTERDAY))|\s[AP]M$/;
 
 /** Reads a paste that names nobody: each line is a message. */
 export function readBare(lines: readonly Line[], { matchAlias }: KnownNames): Message[] {
-  const stamps = lines.map(readDateLine);
-  const showsTimes = stamps.filter((stamp) => stamp?.clock).length > 1;
+  const dividers = findDividers(lines);
+  const banner = lines.slice(0, -1).findIndex(({ plain }) => MATCH_BANNER.test(plain));
+  const written = lines.filter(
+    (line) =>
+      line.number > banner &&
+      !dividers.has(line) &&
+      !isAppWording(line) &&
+      !YOU_SENT.test(line.plain) &&
+      line.plain !== 'you:',
+  );
 
-  /** "Saturday" or "7:30" can be the answer to a question as well as a divider. */
-  const isAnswer = (stamp: Stamp, index: number): boolean => {
-    const above = lines[index - 1];
-    if (!above || hasYear(stamp) || (stamp.clock && (showsTimes || stamp.clock.minute % 15 !== 0)))
-      return false;
-    if (/^(?:today|yesterday)/i.test(lines[index]?.text ?? '') && /^[TY]/.test(lines[index]?.text ?? ''))
-      return false;
-    return (
-      index === lines.length - 1 ||
-      asksSomething(above.text) ||
-      /^[a-z\d][^A-Z]*$/.test(lines[index]?.text ?? '')
-    );
-  };
-
-  const written = lines.filter((line, index) => {
-    const stamp = stamps[index];
-    return stamp
-      ? isAnswer(stamp, index)
-      : !isAppWording(line) && !YOU_SENT.test(line.plain) && line.plain !== 'you:';
-  });
   const isHeading = (line: Line): boolean =>
-    isTitle(line) || (isSameName(line.text, matchAlias) && looksLikeName(line.text));
+    isTitle(line) || (looksLikeName(line.text) && isSameName(line.text, matchAlias));
   const start = written.findIndex((line) => !isHeading(line));
   return written.slice(Math.max(start, 0)).map((line) => ({ label: '', lines: [line.text], source: line }));
+}
+
+/** "Saturday" or "7:30" may divide the chat, or may be someone's answer. */
+function findDividers(lines: readonly Line[]): Set<Line> {
+  const dated = lines.flatMap((line) => {
+    const stamp = readDateLine(line);
+    return stamp ? { line, stamp, isTime: !stamp.hasDate && !stamp.hasDay } : [];
+  });
+  const showsTimes = dated.some(({ line, stamp, isTime }) => isTime && isPrinted(line, stamp));
+
+  const isAnswer = ({ number, text }: Line): boolean =>
+    number === lines.length - 1 ||
+    asksSomething(lines[number - 1]?.text ?? '') ||
+    /^[a-z\d][^A-Z]*$/.test(text);
+  const dividers = dated.filter(
+    ({ line, stamp, isTime }) => isPrinted(line, stamp) || (isTime && showsTimes) || !isAnswer(line),
+  );
+  return new Set(dividers.map(({ line }) => line));
+}
+
+/** Whether only an app would write this. */
+function isPrinted({ number, text }: Line, stamp: Stamp): boolean {
+  const isExact = stamp.clock && (stamp.hasDate || stamp.clock.minute % PLAN_MINUTES !== 0);
+  return number === 0 || isExact || hasYear(stamp) || APP_SPELLING.test(text);
 }

@@ -2,14 +2,16 @@ import { MEDIA_TURN } from '../../vocabulary.ts';
 import { cleanLabel } from '../labels.ts';
 import type { Line } from '../lines.ts';
 import { isScreenText, readDateLine } from '../screenText.ts';
-import { hasSeconds, readStamp, type Stamp } from '../stamps.ts';
+import { hasSeconds, hasYear, readStamp, type Stamp } from '../stamps.ts';
 import { MEDIA_KIND, NOTICE } from '../wording/notices.ts';
 import { gather, type Header, type Message, NOBODY } from './gather.ts';
 import { readStampPrefix } from './stamped.ts';
 
 const NAME_THEN_BRACKETS = /^(.{1,60}?),\s{0,3}\[([^\]]{4,60})\]:?$/;
 const NAME_THEN_TIME = [
-  /^(.{1,60}?)\s[—–•·-]\s(.{4,60})$/,
+  /^(.{1,60}?)\s+—\s+(.{4,60})$/,
+  /^(.{1,60}?)\s+[–•·-]\s+(.{4,60})$/,
+
   /^([^:]{1,60}?)\s?[[(]([^\])]{4,60})[\])]$/,
   /^([^:]{1,60}?)\s*((?:Today|Yesterday) at .{4,10})$/,
 ];
@@ -28,9 +30,10 @@ export function readDateHeaded(lines: readonly Line[]): Message[] {
     const stamp = /:\d\d:/.test(plain) ? readStamp(plain.replace(READ_AFTER, '')) : null;
     return stamp?.hasDate && hasSeconds(stamp) ? stamp : null;
   });
+  if (!stamps.some(Boolean)) return [];
   const margin = lines[stamps.findIndex(Boolean)]?.margin.length ?? 0;
   const headers = lines.map(({ text, margin: indent }, index): Header | null => {
-    if (stamps[index]) return NOBODY;
+    if (stamps[index] || hasSeconds(readStampPrefix(text)?.stamp)) return NOBODY;
     const stamp = stamps[index - 1];
     // A reply is printed twice: indented under the message that it answers, and again in its place.
     if (!stamp || indent.length > margin + 1) return null;
@@ -43,13 +46,15 @@ export function readDateHeaded(lines: readonly Line[]): Message[] {
 /** Reads Discord and its like: `name — Yesterday at 3:32 PM`, then a message on each line. */
 export function readTimeHeaded(lines: readonly Line[]): Message[] {
   const joined = withoutReactions(joinBrokenHeadings(lines));
-  const headers = joined.map((line) => {
-    if (!/\d[:.]\d\d/.test(line.plain) || isScreenText(line)) return null;
-    const heading = NAME_THEN_TIME.map((pattern) => readHeading(pattern, line)).find(Boolean);
-    if (!heading) return readTimeThenName(line);
-    return heading.stamp?.hasOtherWords ? null : NOTICE.test(heading.label.toLowerCase()) ? NOBODY : heading;
-  });
-  if (headers.filter(Boolean).length < 2 && !headers[0]) return [];
+  const readers = [
+    ...NAME_THEN_TIME.map((pattern) => (line: Line) => readHeading(pattern, line)),
+    readTimeThenName,
+  ];
+  const isTimed = joined.map((line) => /\d[:.]\d\d/.test(line.plain) && !isScreenText(line));
+  // One app writes all its headings one way, so "dinner - 7:30" among them is a message.
+  const [headers = []] = readers
+    .map((read) => joined.map((line, index) => (isTimed[index] ? read(line) : null)))
+    .filter((found) => found[0] || found.filter(Boolean).length > 1);
 
   return gather(joined, headers, { isNoise: isScreenText, startsBubble: () => true }).map((message) =>
     MEDIA_KIND.test(message.lines[0]?.toLowerCase() ?? '') ? { ...message, lines: [MEDIA_TURN] } : message,
@@ -59,7 +64,8 @@ export function readTimeHeaded(lines: readonly Line[]): Message[] {
 function readHeading(pattern: RegExp, { text }: Line): Header | null {
   const [, name = '', written = ''] = (text.length < 130 && pattern.exec(text)) || [];
   const stamp = readStamp(written);
-  return stamp?.clock && !readStamp(name) ? named(name, stamp) : null;
+  const isTime = stamp?.clock && (!stamp.hasOtherWords || hasYear(stamp));
+  return isTime && !readStamp(name) ? named(name, stamp) : null;
 }
 
 function readTimeThenName({ text }: Line): Header | null {
@@ -68,6 +74,7 @@ function readTimeThenName({ text }: Line): Header | null {
 }
 
 function named(name: string, stamp: Stamp): Header | null {
+  if (NOTICE.test(name.toLowerCase())) return NOBODY;
   return /[:：]\s/.test(name) ? null : { label: cleanLabel(name), stamp };
 }
 

@@ -21,7 +21,7 @@ const FORMS = {
     'i',
   ),
   dash: new RegExp(
-    String.raw`^([^:：]{1,40}?)${ASIDE}${BOLD_END}(?:\s{0,3}(?:[–—→]|[-=]?>|(?:--?|[=;])(?=\s))|\s-|\t)`,
+    String.raw`^([^:：]{1,40}?)${ASIDE}${BOLD_END}(?:\s{0,3}(?:[–—→]|[-=]?>|(?:--?|[=;])(?=\s|$))|\s-|\t)`,
     'i',
   ),
   brackets: /^[[<(【]([^\]>)】]{1,40})[\]>)】]:?/,
@@ -38,7 +38,7 @@ export function readLabelLine(line: string): LabelLine | null {
     const text = trimVisible(rest.slice(head.length));
     // The earliest separator ends the label: "him - ps: hi" and "Me: a - b".
     if (found && (found.form === 'brackets' || found.text.length >= text.length)) continue;
-    if (!text && form !== 'colon') continue;
+    if (!text && form === 'brackets') continue;
     const stamp = prefix?.stamp ?? readStamp(aside ?? '') ?? undefined;
     found = { label: cleanLabel(name), text, stamp, form: text ? form : 'alone' };
   }

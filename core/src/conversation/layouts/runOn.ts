@@ -4,7 +4,9 @@ import type { KnownNames } from '../types.ts';
 import { countBy } from './gather.ts';
 import { readStampPrefix } from './stamped.ts';
 
-const LABEL = /(?<![\p{L}\p{N}*])\*{0,2}(\p{L}{1,20})\*{0,2} ?[:：](?!\/\/|[()])/gu;
+/** A capital or a Chinese pronoun starts a label even where the space before it was lost. */
+const LABEL =
+  /\*{0,2}(\p{Lu}\p{Ll}{1,19}|[我她他]|(?<!\p{L})(?:\p{Lu}{1,20}|\p{Ll}{1,20}|\p{Lo}{1,8}(?<![我她他])))\*{0,2} ?[:：](?!\/\/|[()])/gu;
 const BRACKETED_DATE = /\[[^[\]]{8,40}\] [^:[\]]{1,40}: /g;
 /** Beyond this many lines a paste has plainly kept its line breaks. */
 const MOST_LINES = 4;
@@ -13,16 +15,21 @@ const MOST_LINES = 4;
 export function restoreLineBreaks(lines: Line[], names: KnownNames): Line[] {
   if (lines.length > MOST_LINES) return lines;
   const starts = lines.map(({ text }) => (text.startsWith('[') ? findDates(text) : findLabels(text, names)));
-  // Where several lines open a message, a label inside one is more likely a story being retold.
-  const opened = starts.filter((places) => places.length > 0);
-  if (opened.length > 1 && opened.some((places) => places.length === 1)) return lines;
+  // Where other lines hold one message each, a single label inside a line is a story being retold.
+  const fewest = starts.some((places) => places.length === 1) ? 3 : 2;
+  if (starts.every((places) => places.length < fewest)) return lines;
 
-  return lines.flatMap((line, index) => {
+  const pieces = lines.flatMap(({ text }, index) => {
     const places = starts[index] ?? [];
-    if (places.length < 2) return line;
-    const pieces = [0, ...places].map((start, piece) => line.text.slice(start, places[piece]).trimEnd());
-    return splitLines(pieces.map((piece) => piece.replace(/ [/|]$/, '')).join('\n'));
+    if (places.length < fewest) return text;
+    return [0, ...places].map((start, piece) =>
+      text
+        .slice(start, places[piece])
+        .trimEnd()
+        .replace(/ [/|]$/, ''),
+    );
   });
+  return splitLines(pieces.join('\n'));
 }
 
 function findDates(text: string): number[] {

@@ -13,70 +13,74 @@ import type { LabelLine } from './labelLine.ts';
 
 /** One label and every line that it opens. */
 interface Candidate {
-  key: string;
   label: string;
-  uses: (LabelLine & { index: number })[];
+  uses: [Use, ...Use[]];
 }
 
-/** Tells the labels that are people from "plot twist:" and "Doors:". Returns their keys. */
+interface Use extends LabelLine {
+  number: number;
+  /** The line above ends in a colon, as before a list. */
+  isListed: boolean;
+  /** The line below is set apart, as below a title. */
+  isSetApart: boolean;
+}
+
+/** Tells the labels that are people from "plot twist:" and "Doors:", and returns their keys. */
 export function chooseSpeakers(
   labelLines: readonly (LabelLine | null)[],
   lines: readonly Line[],
   names: KnownNames,
 ): Set<string> {
-  const candidates = groupByLabel(labelLines);
-  const known = candidates.filter(({ label }) => isKnownSpeaker(label, names));
-  const knownKeys = new Set(known.map(({ key }) => key));
-  const others = candidates.filter(({ key, label }) => !knownKeys.has(key) && couldBeName(label));
-
-  const form = commonest(
-    (known.length > 0 ? known : others).flatMap(({ uses }) => uses),
-    (use) => use.form,
-  );
-  const isWrittenAlike = (use: LabelLine): boolean => use.form === form;
-  const isListItem = ({ index }: { index: number }): boolean =>
-    /[:：]$/.test(lines[index - 1]?.text ?? '') && labelLines[index - 1]?.text !== '' && index > 1;
-
-  const pair = known.filter(({ label, uses }) => pronounOf(label) || uses.some(isWrittenAlike));
-  const further: Candidate[] = [];
-  for (const candidate of others.sort((a, b) => b.uses.length - a.uses.length)) {
-    const { label, uses } = candidate;
-    const isFirstSpeaker = pair.length === 0;
-    if (
-      !uses.some((use) => isWrittenAlike(use) || (pair.length < 2 && use.form === 'colon' && uses.length > 1))
-    )
-      continue;
-    if (uses.length === 1 && (!looksLikeName(label) || (!isFirstSpeaker && uses.some(isListItem)))) continue;
-    (pair.length < 2 ? pair : further).push(candidate);
+  const known: Candidate[] = [];
+  const unknown: Candidate[] = [];
+  for (const candidate of groupByLabel(labelLines, lines)) {
+    if (isKnownSpeaker(candidate.label, names)) known.push(candidate);
+    else if (couldBeName(candidate.label)) unknown.push(candidate);
   }
 
-  const start = Math.min(...pair.slice(0, 2).map(({ uses }) => uses[0]?.index ?? 0));
-  const speakerLines = new Set([...pair, ...further].flatMap(({ uses }) => uses.map(({ index }) => index)));
+  // People label a whole chat one way, so "Sam - be serious" among "Me:" lines is not a label.
+  const form = commonest(
+    (known.length > 0 ? known : unknown).flatMap(({ uses }) => uses),
+    (use) => use.form,
+  );
+  const isWrittenAlike = ({ uses }: Candidate): boolean => uses.some((use) => use.form === form);
+  const sure = known.filter((candidate) => pronounOf(candidate.label) || isWrittenAlike(candidate));
+  const likely = unknown
+    .filter(isWrittenAlike)
+    .filter(({ label, uses }) => uses.length > 1 || (looksLikeName(label) && !uses[0].isListed))
+    .sort((a, b) => b.uses.length - a.uses.length);
+
+  const pair = [...sure, ...likely.splice(0, Math.max(0, 2 - sure.length))];
+  return new Set([...pair, ...findOthers(likely, pair)].map(({ label }) => speakerKey(label)));
+}
+
+/** Calling a chat a group refuses it, so a third label must look more like a person than the first two. */
+function findOthers(candidates: Candidate[], pair: Candidate[]): Candidate[] {
+  const start = Math.min(...pair.slice(0, 2).map(({ uses }) => uses[0].number));
+  const labelled = new Set([...pair, ...candidates].flatMap(({ uses }) => uses.map(({ number }) => number)));
   const isSettled = pair.every(({ uses }) => uses.length > 1);
   const arePronouns = pair.every(({ label }) => pronounOf(label));
   const areCapitalised = pair.every(({ label }) => isCapitalised(label));
 
-  /** Calling a chat a group refuses it, so a third label must look more like a person than the first two. */
-  const isThirdPerson = ({ label, uses: [use, again] }: Candidate): boolean => {
-    if (!use || !looksLikeName(label) || (areCapitalised && !isCapitalised(label))) return false;
+  return candidates.filter(({ label, uses: [use, again] }) => {
+    if (!looksLikeName(label) || (areCapitalised && !isCapitalised(label))) return false;
     if (again) return true;
     if (arePronouns || /^\d/.test(use.text)) return false;
-    if (use.index < start) return !isSettled && !lines[use.index + 1]?.gap;
-    return form === 'alone'
-      ? lines[use.index]?.gap === lines[pair[1]?.uses.at(-1)?.index ?? 0]?.gap
-      : speakerLines.has(use.index - 1);
-  };
-  return new Set([...pair, ...further.filter(isThirdPerson)].map(({ key }) => key));
+    if (use.number < start) return !isSettled && (use.form === 'alone' || !use.isSetApart);
+    return labelled.has(use.number - 1) === (use.form !== 'alone');
+  });
 }
 
-function groupByLabel(labelLines: readonly (LabelLine | null)[]): Candidate[] {
+function groupByLabel(labelLines: readonly (LabelLine | null)[], lines: readonly Line[]): Candidate[] {
   const candidates = new Map<string, Candidate>();
-  labelLines.forEach((labelLine, index) => {
+  labelLines.forEach((labelLine, number) => {
     if (!labelLine) return;
-    const key = speakerKey(labelLine.label);
-    const candidate = candidates.get(key) ?? { key, label: labelLine.label, uses: [] };
-    candidate.uses.push({ ...labelLine, index });
-    candidates.set(key, candidate);
+    const isListed = number > 1 && /[:：]$/.test(lines[number - 1]?.text ?? '');
+    const use = { ...labelLine, number, isListed, isSetApart: Boolean(lines[number + 1]?.gap) };
+    const key = speakerKey(use.label);
+    const candidate = candidates.get(key);
+    if (candidate) candidate.uses.push(use);
+    else candidates.set(key, { label: use.label, uses: [use] });
   });
   return [...candidates.values()];
 }

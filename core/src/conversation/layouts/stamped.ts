@@ -2,8 +2,10 @@ import { MEDIA_TURN } from '../../vocabulary.ts';
 import { cleanLabel } from '../labels.ts';
 import { fold, type Line, trimVisible } from '../lines.ts';
 import { hasSeconds, readStamp, type Stamp } from '../stamps.ts';
+import { resolveTimes } from '../times.ts';
 import { GROUP_EVENT, MEDIA, NOTICE } from '../wording/notices.ts';
-import { commonest, gather, type Header, type Message } from './gather.ts';
+import { commonest, gather, type Header, type Message, NOBODY } from './gather.ts';
+import { isTitle } from './notes.ts';
 
 interface Prefix {
   stamp: Stamp;
@@ -18,10 +20,9 @@ const PREFIXES = [
   /^(.{0,40}?\d:\d\d(?::\d\d)?(?:\s?[ap]\.?\s?m\.?)?)[:,]?\s/i,
 ];
 const NAME = /^(.{1,80}?)(?::(?:\s|$|(?=[\u200E\u200F]))|：)/;
+const DOCUMENT = /\.(?:pdf|docx?|xlsx?|pptx?|zip) /;
 const MOST_NAME_WORDS = 6;
 const DIRECTION_MARK = /[\u200E\u200F]/;
-/** The share of headers after a CRLF that shows a paste has kept an export's own line endings. */
-const MOSTLY = 2 / 3;
 
 /** Reads exports and copies that put a date before each name: `[9/20/26, 8:31 PM] Name: text`. */
 export function readStamped(lines: readonly Line[]): Message[] {
@@ -40,8 +41,12 @@ export function readStamped(lines: readonly Line[]): Message[] {
   );
 
   const messages = gather(lines, withoutQuotedHeaders(opening, lines));
-  const isExport = messages.some(({ label }) => label) || messages.length === lines.length;
-  return isExport ? messages : [];
+  if (messages.some(({ label }) => label)) return messages;
+
+  // System lines alone are an export only if they open the paste.
+  const first = messages[0]?.source;
+  const opens = first && lines.slice(0, first.number).every(isTitle);
+  return opens && (messages.length === lines.length || /\s[-–]\s/.test(first.text)) ? messages : [];
 }
 
 /** Splits a leading date or time from the rest of a line. */
@@ -53,7 +58,8 @@ export function readStampPrefix(text: string): Prefix | null {
     // With nothing to mark its end, a stamp in unknown words could be the start of any sentence.
     if (!stamp?.clock || (stamp.hasOtherWords && (form === PREFIXES.length - 1 || /: /.test(written))))
       continue;
-    return { stamp, shape: `${form} ${hasSeconds(stamp)}`, rest: text.slice(prefix.length).trimStart() };
+    const rest = text.slice(prefix.length).trimStart();
+    return /^[ap]m$/i.test(rest) ? null : { stamp, shape: `${form} ${hasSeconds(stamp)}`, rest };
   }
   return null;
 }
@@ -63,21 +69,38 @@ function readHeader({ stamp, rest }: Prefix, line: Line): Header {
   const label = cleanLabel(name);
   const hasOpenQuote = label.split(/["“”„«»]/).length % 2 === 0;
   if (label.split(' ').length > MOST_NAME_WORDS || hasOpenQuote || GROUP_EVENT.test(label))
-    return { label: '', stamp };
+    return { ...NOBODY, stamp };
 
   const body = rest.slice(head.length).trimStart();
   const text = trimVisible(body);
+  if (!hasSeconds(stamp)) return { label, stamp, text };
+
   // An iPhone export marks what the app wrote, in any language, and marks the line too if it was media.
-  if (!hasSeconds(stamp) || !DIRECTION_MARK.test(body.charAt(0))) return { label, stamp, text };
-  const isMedia = MEDIA.test(fold(text)) || (DIRECTION_MARK.test(line.margin) && !NOTICE.test(fold(text)));
-  return isMedia ? { label, stamp, text: MEDIA_TURN } : { label: '', stamp };
+  const marksLine = DIRECTION_MARK.test(line.margin);
+  if (marksLine && DOCUMENT.test(fold(text))) return { label, stamp, text: MEDIA_TURN };
+  if (!DIRECTION_MARK.test(body.charAt(0))) return { label, stamp, text };
+  const isMedia = MEDIA.test(fold(text)) || (marksLine && !NOTICE.test(fold(text)));
+  return isMedia ? { label, stamp, text: MEDIA_TURN } : { ...NOBODY, stamp };
 }
 
-/** An iPhone export ends each message with CRLF, so a header after a bare LF was pasted into a message. */
+/**
+ * An iPhone export ends each message with CRLF. A header after a bare LF was pasted into a message
+ * if it goes back in time or brings in a third person.
+ */
 function withoutQuotedHeaders(headers: (Header | null)[], lines: readonly Line[]): (Header | null)[] {
   const first = headers.findIndex(Boolean);
-  const later = lines.filter((_, index) => index > first && headers[index]);
-  const keptEndings = later.filter((line) => line.afterCrlf).length >= later.length * MOSTLY;
-  if (!keptEndings || !hasSeconds(headers[first]?.stamp)) return headers;
-  return headers.map((header, index) => (index === first || lines[index]?.afterCrlf ? header : null));
+  const isSure = lines.map(({ number, afterCrlf }) => afterCrlf || number === first);
+  const isDoubtful = headers.some((header, index) => header && !isSure[index]);
+  if (!isDoubtful || !hasSeconds(headers[first]?.stamp) || !lines.some((line) => line.afterCrlf))
+    return headers;
+
+  const speakers = new Set(headers.flatMap((header, index) => (isSure[index] && header?.label) || []));
+  const times = resolveTimes(headers.map((header) => header?.stamp));
+  let latest = '';
+  return headers.map((header, index) => {
+    const at = times[index] ?? latest;
+    if (isSure[index]) latest = at;
+    const isStranger = speakers.size > 1 && header?.label && !speakers.has(header.label);
+    return at < latest || isStranger ? null : header;
+  });
 }

@@ -27,21 +27,23 @@ export const MONTHS = new Map(
 
 export const DAY = exactly(
   'today|yesterday|(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?',
-  'hoy|ayer|lun(?:es)?|martes|mié(?:rcoles)?|jue(?:ves)?|vie(?:rnes)?|sáb(?:ado)?|dom(?:ingo)?',
-  'hoje|ontem|seg(?:unda)?|ter(?:ça)?|qua(?:rta)?|qui(?:nta)?|sex(?:ta)?',
-  "aujourd'hui|hier|lundi|mardi|mer(?:credi)?|jeu(?:di)?|ven(?:dredi)?|sam(?:edi)?|dim(?:anche)?",
+  'hoy|ayer|lunes|martes|miércoles|jueves|viernes|sábado|domingo|hoje|ontem|segunda|terça|quarta|quinta|sexta',
+  "aujourd'hui|hier|(?:lun|mar|mercre|jeu|vendre|same)di|dimanche",
   'heute|gestern|(?:mon|diens|donners|frei|sams|sonn)tag|mittwoch',
-  'oggi|ieri|(?:lune|marte|mercole|giove|vener)dì|sab(?:ato)?|gio|domenica',
+  'oggi|ieri|(?:lune|marte|mercole|giove|vener)dì|sabato|domenica',
   'vandaag|gisteren|(?:maan|dins|woens|donder|vrij|zater|zon|mån|man|tis|tirs|ons|tors|fre|lör|lør|sön|søn)dag',
   'idag|igår|dzisiaj|dziś|wczoraj|bugün|dün|kemarin|اليوم|أمس|आज|कल',
   'сегодня|вчера|понедельник|вторник|среда|четверг|пятница|суббота|воскресенье|пн|вт|ср|чт|пт|сб|вс',
   '[今昨][天日]|(?:星期|周|週).|.曜日|오늘|어제|.요일',
 );
 
-/** Words that join the parts of a date and mean nothing alone. */
+/** Short weekdays that are also names, and so count only with a full stop or before a date. */
+export const DAY_OR_NAME = /^(?:sam|dom|gio)(?:\.|,? (?=\d\d?[ /]))/;
+
+/** Words that belong in a date and mean nothing alone. */
 export const CONNECTOR = exactly(
   'at|on|st|nd|rd|th|um|uhr|à|le|a|las?|de|às|feira|alle|ore|om|kl|klo|o|в|г|ч|น|utc|gmt',
-  'mo|di|mi|do|fr|sa|so|ma|wo|vr|za|zo',
+  'mo|di|mi|do|fr|sa|so|ma|wo|vr|za|zo|lun|mar|mié|jue|vie|sáb|seg|ter|qua|qui|sex|mer|jeu|ven|dim|sab',
 );
 
 export const BEFORE_NOON = exactly('am|vorm|fm|öö|ص|πμ|上午|凌晨|清晨|早上|午前|오전');

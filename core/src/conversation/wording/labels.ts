@@ -8,7 +8,7 @@ export const PRONOUNS = {
   ),
   you: exactly('you|u|tú|tu|vous|toi|du|você|jij|вы|ты|你|あなた'),
   her: exactly('her|she|(?:the |this )?(?:girl|woman)|sie|zij|hun|она|вона|她|彼女|그녀|هي|היא'),
-  him: exactly('him|he|(?:the |this )?(?:guy|boy|man)|él|er|hij|он|він|他|彼|그|هو|הוא'),
+  him: exactly('him|he|boy|(?:the|this) (?:guy|man)|él|er|hij|он|він|他|彼|그|هو|הוא'),
   them: exactly('them|they|(?:my |the )?(?:match|crush)|other(?: person)?|对方|對方|相手|상대방?'),
 };
 
@@ -27,12 +27,17 @@ const APPS =
   'hinge|tinder|bumble|grindr|okcupid|feeld|badoo|whatsapp|instagram|insta|snapchat|telegram|signal|imessage|messenger|discord';
 export const APP = exactly(APPS);
 
-/** Heads of a note that is addressed to the coach. */
-export const NOTE_HEAD = exactly(
-  '(?:some |for |quick |more )?(?:context|background|backstory)|(?:my |side )?notes?(?: (?:to|for) .*)?|tl;?dr|coach',
-  'edit|update|(?:my )?(?:question|goal)|help|advice|situation|summary|title|subject|app|platform|status',
-  'contexte|contexto|kontext|contesto|hintergrund|nota|notiz|pregunta|pergunta|frage|контекст|вопрос|背景',
-  `(?:.* )?(?:chat|convo|conversation|conversación|conversa|transcript|messages|texts|thread|${APPS})(?: .*)?`,
+/** Heads of a note that is addressed to the coach, wherever it stands. */
+export const COACH_NOTE = exactly(
+  '(?:some |for |quick |more )?(?:context|background|backstory)|(?:note (?:to|for) .*)?coach|tl;?dr',
+  'contexte|contexto|kontext|contesto|hintergrund|контекст|背景',
+  `${APPS}|(?:.* )?(?:chat|convo|conversation|conversación|conversa|transcript)(?: .*)?`,
+);
+
+/** Heads that are a note only when set apart from the chat. */
+export const ASIDE = exactly(
+  '(?:my |side )?notes?|edit|update|(?:my )?(?:question|goal)|help|advice|situation|summary|title|subject',
+  'app|platform|status|nota|notiz|pregunta|pergunta|frage|вопрос',
 );
 
 /** Words that open an ordinary line of a message, before a colon or alone, and so are no one's name. */
@@ -46,7 +51,7 @@ export const NOT_A_NAME = exactly(
   'menu|food|drinks?|breakfast|brunch|lunch|dinner|starter|mains?|dessert|snacks|music|movie|film|song|book|bring',
   'link|https?|phone|e-?mail|name|age|job|height|first|second|third|last|next|finally|later|now',
   'tomorrow|tonight|morning|afternoon|evening|night|weekend|hora|lugar|dirección|ort|zeit|adresse|heure|lieu|地址|时间|地点',
-  'hi+|he+y+|hello|hiya|hola|hallo|salut|bye|ok(?:ay)?|k+|y(?:es+|eah?|ep|up|ay)|no+(?:pe)?|nah|sure|maybe|same|true|sorry|thanks',
+  'hi+|he+y+|hello|hiya|hola|hallo|salut|bye|ok(?:ay)?|kk+|y(?:es+|eah?|ep|up|ay)|no+(?:pe)?|nah|sure|maybe|same|true|sorry|thanks',
   'lo+l|lmf?ao+|a?(?:ha|he|ja){2,}h?|omg|wtf|wo+w|o+h|a+h|aw+|ugh|hm+|wait|stop|nice|cool|good|great|perfect|fine|fair',
   'really|just|please|never|always|exactly|absolutely|obviously|definitely|done|wyd|hbu|wbu|idk|brb|image|photo|gif',
 );

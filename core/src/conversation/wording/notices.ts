@@ -46,10 +46,14 @@ export const A_WHILE_AGO = exactly(
   '(?:hace|há|il y a|vor) \\d+ ?\\S+',
 );
 
-/** Banners, buttons and hints that are copied along with a chat. */
-export const SCREEN_WORDING = exactly(
+/** Stands above a chat's first message. */
+export const MATCH_BANNER = exactly(
   "you (?:matched|connected) with \\S+(?: \\S+)?(?: on .*\\d| \\S+ \\S+ ago| today| yesterday)?|it's a match|you matched",
   '(?:hiciste match|tienes un match|você deu match|deu match|(?:vous avez|tu as) matché|du hast.* match|je hebt een match).*\\d',
+);
+
+/** Buttons, hints and dividers that are copied along with a chat. */
+export const SCREEN_WORDING = exactly(
   '(?:type|send|write) an? (?:message|chat) ?|(?:type|write) (?:your message|something)|aa|enter|send|gif|message(?:\\.{3}|…| @.+)',
   'escribe un mensaje|(?:digite|escreva) uma mensagem|(?:écrivez|écris|rédigez) un message|nachricht schreiben|scrivi un messaggio',
   '(?:imessage|text message)(?: • (?:sms|rcs))?|sms|view profile|new messages?|unread messages?|your (?:turn|move)|their turn',
@@ -65,7 +69,8 @@ export const EVENT = exactly(
       '(?:photo|picture|prompt|answer|voice prompt|video|profile|comment|message|story|reply|poll)',
     'reacted (?:with )?\\S+ to .*|sent (?:you )?a (?:rose|super ?like|compliment)|extended (?:the|this|your) match',
     '(?:took a screenshot|screenshotted|screen[ -]recorded)(?: of)?(?: the| your)?(?: chat| snap| friendship profile)?',
-    '(?:replayed|saved) (?:a|your|their) (?:snap|photo|video|chat)(?: to camera roll| in chat)?',
+    '(?:replayed|saved|changed|cleared|set) (?:an?|the|your|their) (?:\\S+ )?(?:snap|chat|voice note|wallpaper)s?(?: \\S+){0,3}',
+    'saved an? (?:photo|video) (?:to|in) .*',
     'is typing|(?:is|are) using snapchat for web|has notifications silenced|and \\S+ (?:started a snapstreak|are now friends)',
   ].join('|')})`,
 );
@@ -91,8 +96,6 @@ export const MEDIA_TAPBACK = exactly(
 /** Where an exporter's notes about a message begin. */
 export const FOOTER =
   /^(?:reactions|tapbacks):$|^this message responded to an earlier message|^\(- .* -\)$|^\{reactions\}$/;
-export const REPLY_TAG =
-  /^\[(?:in reply to|forwarded from|в ответ|переслано|antwort|en respuesta|em resposta|en réponse|in risposta).*\]$/;
 
 export const EDITED = containing(
   'edit[eaóo]|bearbeitet|modifi|bewerkt|rediger|edytow|muokat|düzenl|diedit|измен|редакт|تعديل|נערכה|एडिट|编辑|編集|수정',
