@@ -29,6 +29,7 @@ export const LIMITS = {
   prompts: 3,
   reviewPhotos: 6,
   photoEdgePixels: 1024,
+  strongProfileScore: 90,
 
   freeMessagesPerDay: 15,
   fairUseMessagesPerDay: 500,

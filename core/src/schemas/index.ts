@@ -5,4 +5,5 @@ export * from './history.ts';
 export * from './matches.ts';
 export * from './memory.ts';
 export * from './replies.ts';
+export * from './review.ts';
 export * from './usage.ts';

@@ -8,6 +8,7 @@ import { memoryRoutes } from '../features/memory/routes.ts';
 import { photoRoutes } from '../features/photos/routes.ts';
 import { statusRoutes } from '../features/status/routes.ts';
 import { profileRoutes } from '../features/profile/routes.ts';
+import { reviewRoutes } from '../features/review/routes.ts';
 import { usageRoutes } from '../features/usage/routes.ts';
 import type { FeatureRoutes } from './feature.ts';
 
@@ -22,5 +23,6 @@ export const FEATURES: FeatureRoutes[] = [
   usageRoutes,
   generateRoutes,
   analyseRoutes,
+  reviewRoutes,
   photoRoutes,
 ];

@@ -1,10 +1,12 @@
 import { answerAnalyse } from './analyse.ts';
 import { answerGenerate } from './generate.ts';
+import { answerReview } from './review.ts';
 
 /** By the `task` that the server names in its user message. */
 const ANSWERS = new Map<unknown, (data: never) => object>([
   ['generate', answerGenerate],
   ['analyse', answerAnalyse],
+  ['review', answerReview],
 ]);
 
 export function answerTo(userMessage: string): string {
