@@ -9,14 +9,16 @@ const TURNS_PER_STRETCH = 2;
 const FEWEST_MESSAGES_FOR_EFFORT = 4;
 
 const LINK = /(?:https?:\/\/|www\.|\.[a-z]{2,6}\/)\S+/gi;
-const HAS_WORD = /[\p{L}\p{N}]/u;
+const WORD = /[\p{L}\p{N}]\S*/gu;
 /** Scripts that put no spaces between words, and the usual length of a word in each. */
 const UNSPACED_SCRIPTS = [
   { letters: /[\u3040-\u30FF\u3400-\u9FFF]/g, perWord: 2 },
   { letters: /[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF]/g, perWord: 4 },
 ];
 
-interface CountedTurn extends Turn {
+interface CountedTurn {
+  speaker: Turn['speaker'];
+  isMedia: boolean;
   words: number;
   asks: boolean;
   /** Minutes since the other side's message, if this turn answers it and both times are known. */
@@ -35,18 +37,27 @@ export function countSignals(turns: readonly Turn[]): Signals {
 }
 
 function countTurn(turn: Turn, previous: Turn | undefined): CountedTurn {
-  const text = turn.text === MEDIA_TURN ? '' : turn.text.replace(LINK, 'link');
-  return { ...turn, words: countWords(text), asks: asksSomething(text), replyMinutes: gap(previous, turn) };
+  const isMedia = turn.text === MEDIA_TURN;
+  const text = isMedia ? '' : turn.text.replace(LINK, 'link');
+  return {
+    speaker: turn.speaker,
+    isMedia,
+    words: countWords(text),
+    asks: asksSomething(text),
+    replyMinutes: gap(previous, turn),
+  };
 }
 
 function countWords(text: string): number {
   let words = 0;
   let spaced = text;
   for (const { letters, perWord } of UNSPACED_SCRIPTS) {
-    words += Math.ceil((spaced.match(letters)?.length ?? 0) / perWord);
+    const count = spaced.match(letters)?.length;
+    if (!count) continue;
+    words += Math.ceil(count / perWord);
     spaced = spaced.replace(letters, ' ');
   }
-  return words + spaced.split(/\s+/).filter((token) => HAS_WORD.test(token)).length;
+  return words + (spaced.match(WORD)?.length ?? 0);
 }
 
 function gap(previous: Turn | undefined, turn: Turn): number | null {
@@ -65,7 +76,7 @@ function countSide(turns: CountedTurn[]): SideSignals {
     messages: turns.length,
     words: totalWords(turns),
     questions: turns.filter((turn) => turn.asks).length,
-    effort: measureEffort(turns.filter((turn) => turn.text !== MEDIA_TURN)),
+    effort: measureEffort(turns.filter((turn) => !turn.isMedia)),
     medianReplyMinutes: median(turns.flatMap((turn) => turn.replyMinutes ?? [])),
   };
 }

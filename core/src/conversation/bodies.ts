@@ -1,7 +1,6 @@
-import { cleanText } from '../text.ts';
 import { MEDIA_TURN } from '../vocabulary.ts';
 import type { Message } from './layouts/gather.ts';
-import { fold, trimVisible } from './lines.ts';
+import { fold, isVisible, trimVisible } from './lines.ts';
 import type { Stamp } from './stamps.ts';
 import { EDITED, FOOTER, MEDIA, MEDIA_TAPBACK, NOTICE, TAPBACK } from './wording/notices.ts';
 
@@ -23,17 +22,20 @@ const OPENING_BUBBLES = 2;
 
 /** Keeps what people wrote, without notices, reactions, quoted replies and markers. */
 export function readBubbles(messages: readonly Message[]): Bubble[] {
-  const bubbles: Bubble[] = [];
+  const bubbles = messages.flatMap(({ label, lines, stamp }) =>
+    readTexts(lines).map((text) => ({ label, text, stamp })),
+  );
+  const quotations = bubbles.map(({ text }) => readTapback(text));
+  if (!quotations.some(Boolean)) return bubbles;
+
+  // `Loved “Past Lives”` is a message, unless someone wrote "Past Lives" before it.
   const openings = new Set<string>();
-  for (const message of messages) {
-    for (const text of readTexts(message.lines)) {
-      const quoted = readTapback(text);
-      if (quoted !== null && (openings.has(openingOf(quoted)) || bubbles.length < OPENING_BUBBLES)) continue;
-      bubbles.push({ label: message.label, text, stamp: message.stamp });
-      openings.add(openingOf(text));
-    }
-  }
-  return bubbles;
+  return bubbles.filter(({ text }, index) => {
+    const quoted = quotations[index];
+    const isTapback = quoted && (index < OPENING_BUBBLES || openings.has(openingOf(quoted)));
+    openings.add(openingOf(text));
+    return !isTapback;
+  });
 }
 
 /** Nothing for a notice, and two texts for media with a caption. */
@@ -44,8 +46,8 @@ function readTexts(lines: readonly string[]): string[] {
   if (own.length === 1 && (NOTICE.test(plain) || MEDIA_TAPBACK.test(plain))) return [];
 
   const isMedia = MEDIA.test(plain);
-  const text = cleanText(withoutEditedTag(trimVisible(own.slice(isMedia ? 1 : 0).join('\n'))));
-  return [isMedia ? MEDIA_TURN : '', text].filter(Boolean);
+  const text = withoutEditedTag(trimVisible(own.slice(isMedia ? 1 : 0).join('\n')));
+  return [isMedia ? MEDIA_TURN : '', text].filter(isVisible);
 }
 
 /** The lines between a quoted reply above and the reactions below. */
@@ -60,9 +62,12 @@ function ownLines(lines: readonly string[]): readonly string[] {
 }
 
 function withoutEditedTag(text: string): string {
-  const [tag = '', mark, angled, bracketed] = TRAILING_TAG.exec(text) ?? [];
-  const isEdited = mark || EDITED.test(fold(angled ?? bracketed ?? ''));
-  return isEdited ? trimVisible(text.slice(0, -tag.length)) : text;
+  const found = TRAILING_TAG.exec(text);
+  if (!found) return text;
+  const [, mark, angled, bracketed] = found;
+  return mark || EDITED.test(fold(angled ?? bracketed ?? ''))
+    ? trimVisible(text.slice(0, found.index))
+    : text;
 }
 
 /** The quotation in text such as `Loved “see you at 8”`. */

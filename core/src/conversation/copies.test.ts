@@ -7,6 +7,13 @@ const check = (...[, paste, expected, userName, matchAlias]: Case) =>
 describe('a name on its own line', () => {
   it.each<Case>([
     [
+      'greetings that are pronouns',
+      'JO\nhey\nyo\nwho called\nME\nnot sure\nyou\nmaybe',
+      'turns | < hey | < yo | < who called | > not sure | > you | > maybe',
+    ],
+    ['an emoji as the first message', 'Jo\n👋\nYou sent\nhi\nJo\nhello', 'turns | < 👋 | > hi | < hello'],
+    ['a Snapchat group', 'JO\nhey\nME\nhi\nAL\nyo\nJO\nk', 'group_chat'],
+    [
       'a name that appears once',
       'You sent\nhi\nJo Lee\nhey\nYou sent\nfree?\nSeen 2h ago',
       'turns | > hi | < hey | > free?',

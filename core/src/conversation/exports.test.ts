@@ -68,6 +68,11 @@ const iphone = (...rows: string[]) =>
 describe('WhatsApp', () => {
   it.each<Case>([
     [
+      'talk about files and privacy',
+      android('Jo: see cat.jpg (lol)', 'Sam: Messages like that need end-to-end care'),
+      'turns | < see cat.jpg (lol) | > Messages like that need end-to-end care',
+    ],
+    [
       'notices in a language we lack',
       iphone(`Aino: ${LRM}Viestit on salattu.`, 'Sam: moi', `${LRM}Aino: ${LRM}kuva jätetty pois`),
       'turns | > moi | < [media]',

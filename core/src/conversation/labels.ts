@@ -17,8 +17,8 @@ const WORD_CORE = /[\p{L}\p{N}](?:.*[\p{L}\p{N}\p{M}])?/u;
 
 /** A label without its decoration: "**She said**" is "She", and "~ Noor" is "Noor". */
 export function cleanLabel(raw: string): string {
-  if (YOU_SENT.test(fold(raw))) return 'You';
-  const label = tidy(raw.replaceAll('*', '')).replace(/^[~@] ?/, '');
+  const label = tidy(raw).replace(/\*|^[~@] ?/g, '');
+  if (YOU_SENT.test(label.toLowerCase())) return 'You';
   const speaker = label.replace(SAYS, '');
   return speaker !== label && /^i$/i.test(speaker) ? 'Me' : speaker;
 }
@@ -44,12 +44,18 @@ export function isSameName(label: string, name: string | null | undefined): bool
   return first === otherFirst && (surnamesFit || rest.at(-1) === otherRest.at(-1));
 }
 
-/** A label that needs no further evidence of being a speaker. */
-export function isKnownSpeaker(label: string, { userName, matchAlias }: KnownNames): boolean {
-  if (pronounOf(label)) return true;
-  return [userName, matchAlias].some(
-    (name) => isSameName(label, name) && (fold(label) === fold(name ?? '') || looksLikeName(label)),
-  );
+/** Makes the test for a label that needs no further evidence of being a speaker. */
+export function knownSpeakers({ userName, matchAlias }: KnownNames): (label: string) => boolean {
+  const names = [userName, matchAlias].flatMap((name) => name ?? []);
+  const firstNames = names.map((name) => nameWords(name)[0] ?? '');
+  return (label) => {
+    if (pronounOf(label)) return true;
+    const plain = withoutAccents(label.toLowerCase());
+    if (!firstNames.some((first) => plain.includes(first))) return false;
+    return names.some(
+      (name) => isSameName(label, name) && (fold(label) === fold(name) || looksLikeName(label)),
+    );
+  };
 }
 
 /** Short, and neither a sentence nor a word that opens one. */
@@ -76,10 +82,12 @@ export function isCapitalised(label: string): boolean {
 }
 
 function nameWords(name: string): string[] {
-  return fold(name)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F\uFE0F]/g, '')
+  return withoutAccents(fold(name))
     .split(' ')
     .flatMap((word) => WORD_CORE.exec(word)?.[0] ?? [])
     .filter((word) => !APP.test(word));
+}
+
+function withoutAccents(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036F\uFE0F]/g, '');
 }

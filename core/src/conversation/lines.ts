@@ -1,5 +1,3 @@
-import { cleanText } from '../text.ts';
-
 /** A line with something visible on it. */
 export interface Line {
   /** Its place in the paste. */
@@ -18,6 +16,7 @@ const MARKS = '\\u061C\\u200B\\u200E\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF
 const MARK = new RegExp(`[${MARKS}]`, 'g');
 const VISIBLE_SPAN = new RegExp(`[^\\s\\0${MARKS}](?:.*[^\\s\\0${MARKS}])?`, 's');
 const LINE_BREAK = /(\r\n|[\n\r\v\f\u0085\u2028\u2029])/;
+const CODE_FENCE = /^```\w*\s*$/;
 /** No known wording is longer, so no pattern ever runs over more. */
 const LONGEST_WORDING = 300;
 
@@ -27,7 +26,7 @@ export function splitLines(paste: string): Line[] {
   let gap = 0;
   for (let index = 0; index < pieces.length; index += 2) {
     const piece = pieces[index] ?? '';
-    const span = cleanText(piece) ? VISIBLE_SPAN.exec(piece) : null;
+    const span = isVisible(piece) && !CODE_FENCE.test(piece) ? VISIBLE_SPAN.exec(piece) : null;
     if (span) {
       const [text] = span;
       const margin = piece.slice(0, span.index);
@@ -45,6 +44,10 @@ export function splitLines(paste: string): Line[] {
   return lines;
 }
 
+export function isVisible(text: string): boolean {
+  return /[^\s\p{Cf}\p{Cc}\p{Cs}]/u.test(text);
+}
+
 /** Like `trim`, but also takes off invisible marks. */
 export function trimVisible(text: string): string {
   return VISIBLE_SPAN.exec(text)?.[0] ?? '';
@@ -52,9 +55,22 @@ export function trimVisible(text: string): string {
 
 /** Evens out spacing and removes invisible marks. */
 export function tidy(text: string): string {
-  return text.slice(0, LONGEST_WORDING).replace(MARK, '').replace(/\s+/g, ' ').trim();
+  return text
+    .slice(0, LONGEST_WORDING)
+    .replace(MARK, '')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
 }
 
 export function fold(text: string): string {
-  return tidy(text).toLowerCase().replaceAll('’', "'");
+  return tidy(text).toLowerCase().replace(/’/g, "'");
+}
+
+/** Several layouts ask the same thing of a line, so the answer is kept for as long as the line is. */
+export function oncePerLine<Answer>(ask: (line: Line) => Answer): (line: Line) => Answer {
+  const answers = new WeakMap<Line, Answer>();
+  return (line) => {
+    if (!answers.has(line)) answers.set(line, ask(line));
+    return answers.get(line) as Answer;
+  };
 }

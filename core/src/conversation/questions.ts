@@ -33,6 +33,6 @@ export function asksSomething(text: string): boolean {
     .toLowerCase()
     .replace(/['’]/g, '')
     .split(SENTENCE_END)
-    .map((sentence) => sentence.replace(/\s+/g, ' ').trim())
+    .map((sentence) => sentence.replace(/\s{2,}|[^\S ]/g, ' ').trim())
     .some((sentence) => PLAIN_QUESTION.test(sentence) || QUESTION_PARTICLE.test(sentence));
 }

@@ -1,26 +1,28 @@
 import { looksLikeName } from './labels.ts';
-import type { Line } from './lines.ts';
+import { type Line, oncePerLine } from './lines.ts';
 import { hasYear, readStamp, type Stamp } from './stamps.ts';
 import { A_WHILE_AGO, EVENT, MATCH_BANNER, NOTICE, RECEIPT, SCREEN_WORDING } from './wording/notices.ts';
+import { containing } from './wording/patterns.ts';
+
+const APP_WORDING = containing(
+  ...[NOTICE, SCREEN_WORDING, MATCH_BANNER, A_WHILE_AGO].map(({ source }) => source),
+);
 
 /** Whether a line is the app's own: a date, a receipt, a banner or a hint. */
 export function isScreenText(line: Line): boolean {
-  return readDateLine(line) !== null || isAppWording(line);
+  return isAppWording(line) || readDateLine(line) !== null;
 }
 
-export function isAppWording(line: Line): boolean {
-  const isWorded = [NOTICE, SCREEN_WORDING, MATCH_BANNER, A_WHILE_AGO].some((wording) =>
-    wording.test(line.plain),
-  );
-  return isWorded || isReceipt(line) || isEvent(line);
-}
+export const isAppWording = oncePerLine(
+  (line) => APP_WORDING.test(line.plain) || isReceipt(line) || isEvent(line),
+);
 
 /** The stamp of a line that divides a chat by day or time. "10/10" is a compliment, so it does not count. */
-export function readDateLine({ plain }: Line): Stamp | null {
+export const readDateLine = oncePerLine(({ plain }): Stamp | null => {
   const stamp = readStamp(plain.replace(/^(?:imessage|text message) |^\[|\]$/g, ''));
   if (!stamp || stamp.hasOtherWords) return null;
   return stamp.clock || stamp.hasDay || stamp.month || hasYear(stamp) ? stamp : null;
-}
+});
 
 function isReceipt({ plain, text }: Line): boolean {
   const receipt = RECEIPT.exec(plain);
@@ -33,5 +35,5 @@ function isReceipt({ plain, text }: Line): boolean {
 /** "Ansel liked your photo" is an event; "I liked your photo" is a message. */
 function isEvent({ plain, text }: Line): boolean {
   const subject = text.slice(0, EVENT.exec(plain)?.[1]?.length ?? 0);
-  return looksLikeName(subject) && !/^(?:[Ii]|[Ww]e)\b/.test(subject);
+  return subject !== '' && looksLikeName(subject) && !/^(?:[Ii]|[Ww]e)\b/.test(subject);
 }

@@ -19,6 +19,7 @@ export interface Stamp {
 const LONGEST_STAMP = 60;
 const MOST_OTHER_WORDS = 3;
 
+const DIGIT = /\p{Nd}/u;
 /** Arabic, Persian, Devanagari, Bengali, Thai and full-width digits. */
 const OTHER_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙０-９]/g;
 const DIGIT_ZEROS = [0xff10, 0xe50, 0x9e6, 0x966, 0x6f0, 0x660];
@@ -32,7 +33,8 @@ const WORD = /\p{L}[\p{L}\p{M}']*/gu;
 
 /** Reads text that is a date or a time and nothing else. */
 export function readStamp(text: string): Stamp | null {
-  if (text.length > LONGEST_STAMP) return null;
+  if (text.length > LONGEST_STAMP || !(DIGIT.test(text) || DAY.test(text.toLowerCase().replace(/:$/, ''))))
+    return null;
   const plain = standardise(text);
   if (!STAMP_CHARACTERS.test(plain)) return null;
 

@@ -64,6 +64,11 @@ describe('spellings of a label', () => {
 describe('what is not a speaker', () => {
   it.each<Case>([
     [
+      'a time inside a plan',
+      'Me: plan\nSaturday at 7:30\nbring cash\nDay 2\nJo: ok',
+      'turns | > plan\nSaturday at 7:30\nbring cash | < ok',
+    ],
+    [
       'titles',
       'Bumble: Jo, 27\nDisaster: part two\n-----\nMe: hi\nJo: hey\nMe: free?\nJo: no',
       'turns | > hi | < hey | > free? | < no',
@@ -131,6 +136,7 @@ describe('what is not a speaker', () => {
 
 describe('lost line breaks', () => {
   it.each<Case>([
+    ['dashes', 'Me - hi Her - hey Me - ok', 'turns | > hi | < hey | > ok'],
     ['pronouns', 'me: hi her: hey, at 7:15? me: ps: yes', 'turns | > hi | < hey, at 7:15? | > ps: yes'],
     ['a name', 'Me: hi Jo: she told me: run Me: ha', 'turns | > hi | < she told me: run | > ha'],
     ['unknown names', 'Al: hi Jo: hey Al: free? Jo: no', 'unknown_names | > hi | < hey | > free? | < no'],

@@ -1,5 +1,5 @@
 import type { Line } from '../lines.ts';
-import { readDateLine } from '../screenText.ts';
+import { isScreenText, readDateLine } from '../screenText.ts';
 import type { Stamp } from '../stamps.ts';
 
 /** What opens a message. */
@@ -41,7 +41,8 @@ export function gather(
   const answersHeader = (line: Line, index: number): boolean => {
     const next = lines[index + 1];
     const isTimeOfNext = readDateLine(line)?.clock && next && !headers[index + 1] && !isNoise(next);
-    return Boolean(headers[index - 1]) && messages.length > 1 && !isTimeOfNext;
+    const isUnderTitle = messages.length === 1 && isScreenText(line);
+    return Boolean(headers[index - 1]) && !isTimeOfNext && !isUnderTitle;
   };
 
   lines.forEach((line, index) => {

@@ -1,7 +1,7 @@
 import { MEDIA_TURN } from '../../vocabulary.ts';
 import { cleanLabel } from '../labels.ts';
 import type { Line } from '../lines.ts';
-import { isScreenText, readDateLine } from '../screenText.ts';
+import { isScreenText } from '../screenText.ts';
 import { hasSeconds, hasYear, readStamp, type Stamp } from '../stamps.ts';
 import { MEDIA_KIND, NOTICE } from '../wording/notices.ts';
 import { gather, type Header, type Message, NOBODY } from './gather.ts';
@@ -15,12 +15,17 @@ const NAME_THEN_TIME = [
   /^([^:]{1,60}?)\s?[[(]([^\])]{4,60})[\])]$/,
   /^([^:]{1,60}?)\s*((?:Today|Yesterday) at .{4,10})$/,
 ];
+const CLOCK = /\d[:.]\d\d/;
+const LONGEST_HEADING = 130;
+const LONGEST_SENDER = 60;
 const READ_AFTER = /\s\([^()]{1,100}\)$/;
-const REACTION_COUNT = /^\p{Extended_Pictographic}\S{0,10}\n+\d{1,2}$/u;
+const EMOJI = /^\p{Extended_Pictographic}\S{0,10}$/u;
 
 /** Reads Telegram Desktop: `Name, [date time]`, then the message, blank lines and all. */
 export function readBracketHeaded(lines: readonly Line[]): Message[] {
-  const headers = lines.map((line) => readHeading(NAME_THEN_BRACKETS, line));
+  const headers = lines.map((line) =>
+    line.text.includes('[') ? readHeading(NAME_THEN_BRACKETS, line) : null,
+  );
   return gather(lines, headers);
 }
 
@@ -37,7 +42,7 @@ export function readDateHeaded(lines: readonly Line[]): Message[] {
     const stamp = stamps[index - 1];
     // A reply is printed twice: indented under the message that it answers, and again in its place.
     if (!stamp || indent.length > margin + 1) return null;
-    return text.length > 60 || text.endsWith(':') ? NOBODY : { label: cleanLabel(text), stamp };
+    return text.length > LONGEST_SENDER || text.endsWith(':') ? NOBODY : { label: cleanLabel(text), stamp };
   });
   const messages = gather(lines, headers).filter(({ label }) => label);
   return messages.every((message) => message.lines.length > 0) ? messages : [];
@@ -45,12 +50,13 @@ export function readDateHeaded(lines: readonly Line[]): Message[] {
 
 /** Reads Discord and its like: `name — Yesterday at 3:32 PM`, then a message on each line. */
 export function readTimeHeaded(lines: readonly Line[]): Message[] {
+  if (!lines.some(({ plain }) => CLOCK.test(plain))) return [];
   const joined = withoutReactions(joinBrokenHeadings(lines));
   const readers = [
     ...NAME_THEN_TIME.map((pattern) => (line: Line) => readHeading(pattern, line)),
     readTimeThenName,
   ];
-  const isTimed = joined.map((line) => /\d[:.]\d\d/.test(line.plain) && !isScreenText(line));
+  const isTimed = joined.map((line) => CLOCK.test(line.plain) && !isScreenText(line));
   // One app writes all its headings one way, so "dinner - 7:30" among them is a message.
   const [headers = []] = readers
     .map((read) => joined.map((line, index) => (isTimed[index] ? read(line) : null)))
@@ -62,7 +68,8 @@ export function readTimeHeaded(lines: readonly Line[]): Message[] {
 }
 
 function readHeading(pattern: RegExp, { text }: Line): Header | null {
-  const [, name = '', written = ''] = (text.length < 130 && pattern.exec(text)) || [];
+  const [, name, written] = (text.length < LONGEST_HEADING && pattern.exec(text)) || [];
+  if (!name || !written) return null;
   const stamp = readStamp(written);
   const isTime = stamp?.clock && (!stamp.hasOtherWords || hasYear(stamp));
   return isTime && !readStamp(name) ? named(name, stamp) : null;
@@ -84,8 +91,7 @@ function joinBrokenHeadings(lines: readonly Line[]): Line[] {
   for (const line of lines) {
     const above = joined.at(-1);
     const continues = /^—(?:\s|$)/.test(line.text) ? !above?.text.includes('—') : above?.text.endsWith(' —');
-    const time = { ...line, plain: line.plain.replace(/^— ?/, '') };
-    if (above && continues && (time.plain === '' || readDateLine(time))) {
+    if (above && continues && (line.plain === '—' || readStamp(line.plain.replace(/^— /, '')))) {
       joined[joined.length - 1] = {
         ...above,
         text: `${above.text} ${line.text}`,
@@ -100,7 +106,8 @@ function joinBrokenHeadings(lines: readonly Line[]): Line[] {
 
 /** A reaction is copied as its emoji and, under that, its count. */
 function withoutReactions(lines: readonly Line[]): Line[] {
-  const startsReaction = (index: number): boolean =>
-    REACTION_COUNT.test(`${lines[index]?.plain}\n${lines[index + 1]?.plain}`);
-  return lines.filter((_, index) => !startsReaction(index) && !startsReaction(index - 1));
+  const starts = lines.map(
+    ({ plain }, index) => EMOJI.test(plain) && /^\d\d?$/.test(lines[index + 1]?.plain ?? ''),
+  );
+  return lines.filter((_, index) => !starts[index] && !starts[index - 1]);
 }

@@ -12,11 +12,15 @@ const TIMED_LAYOUTS = [readStamped, readBracketHeaded, readDateHeaded, readTimeH
 /** The messages of the layout that fits the paste, or null if nothing in it names a speaker. */
 export function findLabelledMessages(lines: readonly Line[], names: KnownNames): Message[] | null {
   // A chat may hold a copy of another, so the reading that starts first is the outer one.
-  const [timed = []] = TIMED_LAYOUTS.map((read) => read(lines)).sort((a, b) => startOf(a) - startOf(b));
-  if (startOf(timed) === 0 && timed[0]?.stamp?.hasDate) return timed;
+  let timed: Message[] = [];
+  for (const read of TIMED_LAYOUTS) {
+    const messages = read(lines);
+    if (startOf(messages) < startOf(timed)) timed = messages;
+    if (startOf(timed) === 0 && timed[0]?.stamp?.hasDate) return timed;
+  }
 
   const labelled = readLabelled(lines, names);
-  const named = readNameLines(lines, names);
+  const named = labelled.length * 2 >= lines.length ? [] : readNameLines(lines, names);
   const typed = named.length > labelled.length ? named : labelled;
   if (timed.length > 0 && !encloses(typed, timed)) return timed;
   return typed.length > 0 && !hidesTheMatch(typed) ? typed : null;

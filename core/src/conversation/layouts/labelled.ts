@@ -1,4 +1,4 @@
-import { isKnownSpeaker, pronounOf, speakerKey } from '../labels.ts';
+import { knownSpeakers, pronounOf, speakerKey } from '../labels.ts';
 import type { Line } from '../lines.ts';
 import { isAppWording, isScreenText, readDateLine } from '../screenText.ts';
 import { hasYear } from '../stamps.ts';
@@ -29,9 +29,11 @@ export function readLabelled(lines: readonly Line[], names: KnownNames): Message
   const isNoise = (line: Line): boolean => {
     const stamp = readDateLine(line);
     if (!stamp) return isAppWording(line) || (!isAlone && isStageDirection(line));
-    if (stamp.clock || hasYear(stamp)) return true;
-    // A day alone divides the chat only just above a label; elsewhere it is part of a plan.
-    return Boolean(headers[line.number + 1]) && !(isFromApp && startsBubble(line));
+    if (hasYear(stamp) || (stamp.clock && isAlone)) return true;
+    // Another date divides the chat only between messages; inside one it is part of a plan.
+    const next = lines[line.number + 1];
+    const endsMessage = next ? Boolean(headers[next.number]) || isAppWording(next) : Boolean(stamp.clock);
+    return endsMessage && !(isFromApp && startsBubble(line));
   };
   const isNote = (line: Line): boolean =>
     !isFromApp && headers[line.number - 1]?.form !== 'alone' && isNoteToCoach(line, line === lines.at(-1));
@@ -67,9 +69,9 @@ function isLabelledChat(headers: Headers, lines: readonly Line[], names: KnownNa
   const above = loose.filter(({ number }) => number < start).length;
   const below = loose.length - above;
   const speakers = [...new Map(labels.map(({ label }) => [speakerKey(label), label])).values()];
-  const isKnown = speakers.some((label) => isKnownSpeaker(label, names));
+  const isKnown = speakers.some(knownSpeakers(names));
 
-  if (labels.length === 1) return isKnown && above === 0 && (below === 0 || first.form === 'alone');
+  if (labels.length === 1) return above === 0 && (first.form === 'alone' || (isKnown && below === 0));
   if (isKnown) return above <= labels.length + 1 || (speakers.length > 1 && below <= 1);
   const repeats = speakers.length < labels.length;
   return loose.length <= (repeats || first.form === 'alone' ? labels.length * 2 : 1);

@@ -1,5 +1,5 @@
 import { MEDIA_TURN } from '../../vocabulary.ts';
-import { cleanLabel, couldBeName, isCapitalised, isKnownSpeaker, pronounOf, speakerKey } from '../labels.ts';
+import { cleanLabel, couldBeName, isCapitalised, knownSpeakers, pronounOf, speakerKey } from '../labels.ts';
 import type { Line } from '../lines.ts';
 import { isScreenText } from '../screenText.ts';
 import type { KnownNames } from '../types.ts';
@@ -9,12 +9,15 @@ import { gather, type Header, type Message } from './gather.ts';
 import { choosePeople, type Row } from './people.ts';
 
 const LONGEST_NAME_LINE = 90;
+const ENGLISH_PRONOUN = /^(?:me|you|her|him|them)$/i;
 const EMOJI_OR_COUNT = /^(?:\p{Extended_Pictographic}[^\p{L}\p{N}]{0,8})?\d?$/u;
 
 /** Reads Messenger, Instagram and Snapchat: a bare name on one line, then what that person wrote. */
 export function readNameLines(pasted: readonly Line[], names: KnownNames): Message[] {
   const lines = withoutQuotes(pasted);
-  const rows = lines.map((line) => readRow(line, names));
+  const isKnown = knownSpeakers(names);
+  const hasCapitals = lines.some(({ text }) => /^(?:M[Ee]|You sent)$/.test(text));
+  const rows = lines.map((line) => readRow(line, isKnown, hasCapitals));
   const headers = placeHeaders(rows, choosePeople(rows));
 
   // Snapchat names a run of messages once. The others name each, and copy a reaction as a line below it.
@@ -28,7 +31,7 @@ export function readNameLines(pasted: readonly Line[], names: KnownNames): Messa
   return isTwoSided || isOneSided(messages, headers, rows) ? messages : [];
 }
 
-function readRow(line: Line, names: KnownNames): Row {
+function readRow(line: Line, isKnown: (label: string) => boolean, hasCapitals: boolean): Row {
   const row = { isScreen: isScreenText(line), endsBubble: line.plain === 'enter', isSure: false };
   if (row.isScreen || line.text.length > LONGEST_NAME_LINE) return row;
 
@@ -37,8 +40,18 @@ function readRow(line: Line, names: KnownNames): Row {
   const label = cleanLabel(actor ?? line.text);
   if (!couldBeName(label) || !/[\p{L}\d]/u.test(label) || /^i\b/i.test(label)) return row;
 
-  const isSure = isKnownSpeaker(label, names) || (actor !== undefined && isCapitalised(label));
-  return { ...row, isSure, header: sender ? { label, text: MEDIA_TURN } : { label } };
+  // "yo" is a greeting, and so is "you" in a chat whose labels have capitals.
+  const isLabelSpelling =
+    label === label.toUpperCase() || (ENGLISH_PRONOUN.test(label) && (isCapitalised(label) || !hasCapitals));
+  if (pronounOf(label) && !isLabelSpelling && !actor) return row;
+
+  const isSure = isKnown(label) || (actor !== undefined && isCapitalised(label));
+  return {
+    isScreen: false,
+    endsBubble: false,
+    isSure,
+    header: sender ? { label, text: MEDIA_TURN } : { label },
+  };
 }
 
 function placeHeaders(rows: readonly Row[], people: Map<string, string>): (Header | null)[] {

@@ -63,7 +63,7 @@ function findCandidates(rows: readonly Row[]): Candidate[] {
   for (const [index, { header, isSure }] of rows.entries()) {
     const [above, below] = [rows[index - 1], rows[index + 1]];
     const repeats = (other?: Row): boolean =>
-      Boolean(header && isSameName(header.label, other?.header?.label));
+      Boolean(header && other?.header && isSameStart(header.label, other.header.label));
     const isFree: boolean = !expectsMessage && (isSure || !marksEnds || !above || above.isScreen);
     const hasMessage = header?.text || (below && (isSure || !below.isSure || repeats(below)));
     expectsMessage = false;
@@ -73,13 +73,17 @@ function findCandidates(rows: readonly Row[]): Candidate[] {
     const isNameLike = namesInCapitals
       ? label === label.toUpperCase()
       : isCapitalised(label) || HANDLE.test(label);
-    const candidate = candidates.get(speakerKey(label)) ?? { label, uses: 0, isSure, isNameLike };
-    candidates.set(speakerKey(label), {
-      ...candidate,
-      uses: candidate.uses + 1,
-      isSure: candidate.isSure || isSure,
-    });
-    expectsMessage = !header.text && (isSure || isNameLike || candidate.uses > 0);
+    const key = speakerKey(label);
+    const candidate = candidates.get(key) ?? { label, uses: 0, isSure, isNameLike };
+    candidate.uses += 1;
+    candidate.isSure ||= isSure;
+    candidates.set(key, candidate);
+    expectsMessage = !header.text && (isSure || isNameLike || candidate.uses > 1);
   }
   return [...candidates.values()];
+}
+
+/** "Jo" above "Jo Lee". */
+function isSameStart(a: string, b: string): boolean {
+  return a === b || a.startsWith(`${b} `) || b.startsWith(`${a} `);
 }

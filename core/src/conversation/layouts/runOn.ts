@@ -1,4 +1,4 @@
-import { isCapitalised, isKnownSpeaker, looksLikeName, speakerKey } from '../labels.ts';
+import { isCapitalised, knownSpeakers, looksLikeName, speakerKey } from '../labels.ts';
 import { type Line, splitLines } from '../lines.ts';
 import type { KnownNames } from '../types.ts';
 import { countBy } from './gather.ts';
@@ -6,7 +6,7 @@ import { readStampPrefix } from './stamped.ts';
 
 /** A capital or a Chinese pronoun starts a label even where the space before it was lost. */
 const LABEL =
-  /\*{0,2}(\p{Lu}\p{Ll}{1,19}|[我她他]|(?<!\p{L})(?:\p{Lu}{1,20}|\p{Ll}{1,20}|\p{Lo}{1,8}(?<![我她他])))\*{0,2} ?[:：](?!\/\/|[()])/gu;
+  /\*{0,2}(\p{Lu}\p{Ll}{1,19}|[我她他]|(?<!\p{L})(?:\p{Lu}{1,20}|\p{Ll}{1,20}|\p{Lo}{1,8}(?<![我她他])))\*{0,2}(?: ?[:：](?!\/\/|[()])|(?<=Me|Her|Him|Them) - )/gu;
 const BRACKETED_DATE = /\[[^[\]]{8,40}\] [^:[\]]{1,40}: /g;
 /** Beyond this many lines a paste has plainly kept its line breaks. */
 const MOST_LINES = 4;
@@ -45,9 +45,10 @@ function findLabels(text: string, names: KnownNames): number[] {
     index,
     end: index + head.length,
   }));
+  const isKnown = knownSpeakers(names);
   const counts = countBy(found, ({ key }) => key);
   const isSure = ({ label, key }: (typeof found)[number]): boolean =>
-    isKnownSpeaker(label, names) || ((counts.get(key) ?? 0) > 1 && looksLikeName(label));
+    isKnown(label) || ((counts.get(key) ?? 0) > 1 && looksLikeName(label));
 
   const sure = found.filter(isSure);
   const [first] = sure;

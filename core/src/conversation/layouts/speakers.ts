@@ -1,7 +1,7 @@
 import {
   couldBeName,
   isCapitalised,
-  isKnownSpeaker,
+  knownSpeakers,
   looksLikeName,
   pronounOf,
   speakerKey,
@@ -31,10 +31,11 @@ export function chooseSpeakers(
   lines: readonly Line[],
   names: KnownNames,
 ): Set<string> {
+  const isKnown = knownSpeakers(names);
   const known: Candidate[] = [];
   const unknown: Candidate[] = [];
   for (const candidate of groupByLabel(labelLines, lines)) {
-    if (isKnownSpeaker(candidate.label, names)) known.push(candidate);
+    if (isKnown(candidate.label)) known.push(candidate);
     else if (couldBeName(candidate.label)) unknown.push(candidate);
   }
 
@@ -75,12 +76,14 @@ function groupByLabel(labelLines: readonly (LabelLine | null)[], lines: readonly
   const candidates = new Map<string, Candidate>();
   labelLines.forEach((labelLine, number) => {
     if (!labelLine) return;
-    const isListed = number > 1 && /[:：]$/.test(lines[number - 1]?.text ?? '');
-    const use = { ...labelLine, number, isListed, isSetApart: Boolean(lines[number + 1]?.gap) };
-    const key = speakerKey(use.label);
+    const isBelowTitle = number === 1 && !labelLines[0]?.text;
+    const isListed = !isBelowTitle && /[:：]$/.test(lines[number - 1]?.text ?? '');
+    const { label, text, form } = labelLine;
+    const use = { label, text, form, number, isListed, isSetApart: Boolean(lines[number + 1]?.gap) };
+    const key = speakerKey(label);
     const candidate = candidates.get(key);
     if (candidate) candidate.uses.push(use);
-    else candidates.set(key, { label: use.label, uses: [use] });
+    else candidates.set(key, { label, uses: [use] });
   });
   return [...candidates.values()];
 }

@@ -3,13 +3,14 @@ import { exactly } from './patterns.ts';
 /** What a label can say about its speaker. `you` is the user in an app's own words, but the match beside `me`. */
 export const PRONOUNS = {
   me: exactly(
-    'me|myself|self|yo|moi|je|ich|eu|io|ik|jag|jeg|ja|já|minä|я|εγώ|אני|[أا]نا|من|मैं',
-    '我|私|僕|俺|自分|나|저|ฉัน|ผม|tôi|mình|aku|saya|ako',
+    'me|myself|self|yo|moi|je|ich|eu|io|ik|jag|jeg|mig|ja|já|minä|я|εγώ|אני|أنا|انا|من|मैं|我|私|僕|俺|自分|나|저|ฉัน|ผม|tôi|mình|aku|saya|ako',
   ),
   you: exactly('you|u|tú|tu|vous|toi|du|você|jij|вы|ты|你|あなた'),
-  her: exactly('her|she|(?:the |this )?(?:girl|woman)|sie|zij|hun|она|вона|她|彼女|그녀|هي|היא'),
-  him: exactly('him|he|boy|(?:the|this) (?:guy|man)|él|er|hij|он|він|他|彼|그|هو|הוא'),
-  them: exactly('them|they|(?:my |the )?(?:match|crush)|other(?: person)?|对方|對方|相手|상대방?'),
+  her: exactly('her|she|girl|the girl|this girl|sie|zij|она|вона|她|彼女|그녀|هي|היא'),
+  him: exactly('him|he|boy|the guy|this guy|él|er|hij|он|він|他|彼|그|هو|הוא'),
+  them: exactly(
+    'them|they|match|my match|the match|crush|my crush|other|other person|对方|對方|相手|상대|상대방',
+  ),
 };
 
 /** Labels that could be names or initials, and mean me and them only together. */
@@ -21,7 +22,7 @@ export const PRONOUN_PAIRS = [
 ];
 
 /** Pronouns that are also names: no evidence of a side, but no reason for masking beside `me`. */
-export const PRONOUN_OR_NAME = exactly('el|ele|ela|lui|lei|il|on|ona|hon|han|dia');
+export const PRONOUN_OR_NAME = exactly('el|ella|elle|ele|ela|lui|lei|il|on|ona|hon|han|dia');
 
 const APPS =
   'hinge|tinder|bumble|grindr|okcupid|feeld|badoo|whatsapp|instagram|insta|snapchat|telegram|signal|imessage|messenger|discord';

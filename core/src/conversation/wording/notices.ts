@@ -27,7 +27,8 @@ export const NOTICE = exactly(
   'appel (?:vocal |vidéo )?manqué|verpasster (?:sprach|video)?anruf|(?:video)?chiamata (?:vocale )?persa',
   'gemiste? (?:spraak|video)(?:oproep|gesprek)|пропущенный (?:аудио|видео)?звонок|cevapsız \\S+ arama',
   // Encryption, contacts and presence
-  '(?:🔒 )?(?:messages|nachrichten|los mensajes|as mensagens|les messages|i messaggi|berichten|сообщения) .*' +
+  '(?:🔒 )?(?:messages|nachrichten|los mensajes|as mensagens|les messages|i messaggi|berichten|сообщения) ' +
+    '(?:and|are|to|und|y|e|et|en|и) .*' +
     '(?:end-to-end|ende-zu-ende|extremo a extremo|ponta a ponta|bout en bout|сквозным).*',
   'your security code with .* changed.*|.* tap to (?:learn more|change)|you (?:un)?blocked this contact.*',
   '\\S+(?: \\S+)? (?:is a contact|turned o(?:n|ff) disappearing messages.*)|disappearing messages were turned o(?:n|ff).*',
@@ -49,16 +50,16 @@ export const A_WHILE_AGO = exactly(
 /** Stands above a chat's first message. */
 export const MATCH_BANNER = exactly(
   "you (?:matched|connected) with \\S+(?: \\S+)?(?: on .*\\d| \\S+ \\S+ ago| today| yesterday)?|it's a match|you matched",
-  '(?:hiciste match|tienes un match|você deu match|deu match|(?:vous avez|tu as) matché|du hast.* match|je hebt een match).*\\d',
+  '(?:hiciste match|tienes un match|você deu match|deu match|(?:vous avez|tu as) matché|du ha(?:tte)?st.* match|je hebt een match)(?:.*\\d| (?:mit|con|com|avec|met) \\S+)',
 );
 
 /** Buttons, hints and dividers that are copied along with a chat. */
 export const SCREEN_WORDING = exactly(
   '(?:type|send|write) an? (?:message|chat) ?|(?:type|write) (?:your message|something)|aa|enter|send|gif|message(?:\\.{3}|…| @.+)',
-  'escribe un mensaje|(?:digite|escreva) uma mensagem|(?:écrivez|écris|rédigez) un message|nachricht schreiben|scrivi un messaggio',
+  'escribe un mensaje|(?:digite|escreva) uma mensagem|(?:écrivez|écris|rédigez) un message|nachricht schreiben|schreibe? eine nachricht|scrivi un messaggio',
   '(?:imessage|text message)(?: • (?:sms|rcs))?|sms|view profile|new messages?|unread messages?|your (?:turn|move)|their turn',
   '(?:double[ -])?tap to (?:view|load|replay|like|❤️?)|new snap|saved in chat|click to react|add reaction|:\\w+:',
-  'start the chat(?: with \\S+)?|you have \\d+ hours (?:left )?to .*|(?:this )?(?:match|conversation) expires in .*|.{1,30} · instagram',
+  'start chatting|day \\d+:?|start the chat(?: with \\S+)?|you have \\d+ hours (?:left )?to .*|(?:this )?(?:match|conversation) expires in .*|.{1,30} · instagram',
   '[-—–_=*~•·. ]{3,}(?<![. ])|—|(?:\\d+|an?|one|two|three|a few) (?:minute|hour|day|week|month)s? later:?|(?:the )?next (?:day|morning):?',
 );
 
@@ -71,16 +72,19 @@ export const EVENT = exactly(
     '(?:took a screenshot|screenshotted|screen[ -]recorded)(?: of)?(?: the| your)?(?: chat| snap| friendship profile)?',
     '(?:replayed|saved|changed|cleared|set) (?:an?|the|your|their) (?:\\S+ )?(?:snap|chat|voice note|wallpaper)s?(?: \\S+){0,3}',
     'saved an? (?:photo|video) (?:to|in) .*',
-    'is typing|(?:is|are) using snapchat for web|has notifications silenced|and \\S+ (?:started a snapstreak|are now friends)',
+    'is typing|tried to call you|(?:is|are) using snapchat for web|has notifications silenced|and \\S+ (?:started a snapstreak|are now friends)',
   ].join('|')})`,
 );
 
 /** The opening of a title, or a question for the coach. */
-export const TITLE =
-  /^#+ |^(?:(?:my|our|the) )?(?:\S+ )?(?:chat|convo|conversation|conversación|conversa|messages|texts) (?:with|con|com|mit|avec) \S+(?: \S+){0,3}$|^here(?:'s| is) (?:the|our|my) (?:\S+ )?(?:chat|convo|conversation)/;
+export const TITLE = containing(
+  '^#+ ',
+  '^(?:(?:my|our|the) )?(?:\\S+ )?(?:chat|convo|conversation|conversación|conversa|messages|texts) (?:with|con|com|mit|avec) (?!(?:you|u)\\b)\\S+(?: \\S+){0,3}$',
+  "^here(?:'s| is) (?:the|our|my) (?:\\S+ )?(?:chat|convo|conversation)",
+);
 export const ASKS_THE_COACH = containing(
   '\\b(?:what|how) (?:should|do|can) i (?:say|do|reply|respond|answer|text|send)',
-  '\\b(?:is|does) s?he (?:even |still )?(?:into|like|interested)',
+  '\\bwhat does (?:this|that) mean|\\bany advice|\\b(?:is|does) s?he (?:even |still )?(?:into|like|interested)',
 );
 
 /** Stems of the words around the quotation in a tapback that arrived as text. */
@@ -111,7 +115,7 @@ export const MEDIA = exactly(
   '<[^\\d<>][^<>]{2,}>|\\[ .+ \\]|\\uFFFC+|!\\[.*\\]\\(.*\\)',
   `[[(*](?:(?:sent|sends) )?(?:an? )?(?:\\S{1,3} )?(?:${KINDS})s?(?: of .*|,? [\\d:]+)?[\\])*]`,
   `(?:${FILE}.* )?(?:${KINDS}|afbeelding) (?:omitted|weggelassen|omitid[oa]|ocultad[oa]|absente?|omis|omess[oa]|weggelaten)`,
-  `${FILE} ?\\([^()]+\\)|(?:/|~/|attachments/)${FILE}|[\\w-]+(?= ?\\.)\\.(?:jpe?g|png|heic|mov)`,
+  `${FILE} ?\\([^()]{5,}\\)|(?:/|~/|attachments/)${FILE}|[\\w-]+(?= ?\\.)\\.(?:jpe?g|png|heic|mov)`,
   'location: https://maps\\.\\S+|live location shared',
 );
 /** Stands for media only where an app is known to write it. */
