@@ -130,6 +130,12 @@ describe('flags', () => {
     expect(result).toMatchObject({ toFix: [], otherReading: null, flagEvidence: raise('pressure them') });
   });
 
+  test('after a no, advice to send nothing is taken as it is', async () => {
+    const { result, usage } = await analyse({ flags: raise('said_no them'), replies: [] });
+    expect([result.options, usage.messagesUsed]).toEqual([[], 0]);
+    expect((await analyse({ replies: [] })).code).toBe('ai_bad_answer');
+  });
+
   test('a warning stands when its evidence does not', async () => {
     const { result } = await analyse({ flags: [{ flag: 'pressure', by: 'them', turn: 2 }] });
     expect(result).toMatchObject({ stance: 'caution', flags: ['pressure'], flagEvidence: [] });

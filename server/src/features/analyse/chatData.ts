@@ -33,8 +33,7 @@ function firstNewTurn(transcript: readonly Turn[], before: readonly Turn[]): num
 
 /** Sides are keys and times are numbers, so that masking, which rewrites strings, touches only what people wrote. */
 export function chatData({ transcript, signals, previous, now, timeZone }: Chat): object {
-  const zone = { in: tz(timeZone) };
-  const times = transcript.map(({ at }) => (at ? +parseISO(at, zone) : undefined));
+  const times = transcript.map(({ at }) => (at ? +parseISO(at) : undefined));
   const chat = transcript.map(({ speaker, text }, n) => {
     const [before, at] = [times[n - 1], times[n]];
     return {
@@ -43,8 +42,8 @@ export function chatData({ transcript, signals, previous, now, timeZone }: Chat)
       afterMinutes: before && at && at >= before ? differenceInMinutes(at, before) : undefined,
     };
   });
-  const lastAt = times.at(-1);
-  const hours = lastAt ? differenceInHours(now, lastAt) : -1;
+  const lastAt = transcript.at(-1)?.at;
+  const hours = lastAt ? differenceInHours(now, parseISO(lastAt, { in: tz(timeZone) })) : -1;
   const { timeline, ...counted } = signals;
 
   return {

@@ -1,6 +1,7 @@
 import { type Analysis, type AnalysisPart, rankReplies } from '@reply-coach/core';
 import type { Answer } from '../../ai/answerReader.ts';
 import { badAnswer } from '../../ai/failure.ts';
+import { itemsOf } from '../../ai/fields.ts';
 import type { Question, Reading } from '../../ai/question.ts';
 import { type CheckedReplies, checkReplies, noteFor, readProse, requireAll } from '../replies/checks.ts';
 import { contextData, peopleIn, type ReplyContext } from '../replies/context.ts';
@@ -32,9 +33,15 @@ function partsOf({ verdict, advice, thoughts, didWell, toFix, replies }: Finding
 }
 
 function sinceLast(previous: Analysis | undefined, change: string | null): Analysis['sinceLast'] {
-  if (!previous || !change) return null;
+  if (!previous) return null;
   const { interest, trend, nextMove, createdAt } = previous;
-  return { interest, trend, nextMove, analysedAt: createdAt, change };
+  return {
+    interest,
+    trend,
+    nextMove,
+    analysedAt: createdAt,
+    change: change ?? 'This is how it read last time.',
+  };
 }
 
 export function analyseQuestion(chat: Chat, context: ReplyContext): Question<AnalysisDraft, AnalysisPart> {
@@ -72,6 +79,7 @@ export function analyseQuestion(chat: Chat, context: ReplyContext): Question<Ana
       const { verdict, isSilent, advice, thoughts, didWell, toFix, replies } = findings;
       if (!advice) throw badAnswer('It had no advice.');
       if (!thoughts) throw badAnswer('It needs thoughts, whose turns are turns of "them".');
+      const advisesSilence = verdict.stance === 'respect_no' && itemsOf(answer.replies).length === 0;
       return {
         transcript,
         signals,
@@ -80,7 +88,7 @@ export function analyseQuestion(chat: Chat, context: ReplyContext): Question<Ana
         ...thoughts,
         didWell,
         toFix,
-        options: rankReplies(isSilent ? [] : requireAll(replies, REPLY_COUNT)),
+        options: rankReplies(isSilent || advisesSilence ? [] : requireAll(replies, REPLY_COUNT)),
         sinceLast: sinceLast(chat.previous, readProse(answer.sinceLast, reading)),
       };
     },

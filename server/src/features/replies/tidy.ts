@@ -3,7 +3,7 @@ const EMOJI = new RegExp(String.raw`\p{RGI_Emoji}`, 'gv');
 const MAX_EMOJI = 2;
 
 const RANGE_DASH = /(?<=\d) ?[–—] ?(?=\d)|(?<=\p{L})–(?=\p{L})/gu;
-const DASH = / *(?:[—–―]+|(?<= )-{1,3}(?= \D)|(?<=\p{L})--(?=\p{L})) */gu;
+const DASH = / ?(?:[—–―]+|(?<= )-{1,3}(?= \D)|(?<=\p{L})--(?=\p{L})) ?/gu;
 const QUOTED = [/^["“„«]([^"“”„«»]+)["”“»]$/u, /^['‘]((?:[^'‘’]|(?<=\p{L})['’](?=\p{L}))+)['’]$/u];
 
 /** The most emoji that the user puts in one text, within reason. */
@@ -14,7 +14,8 @@ export function emojiHabit(voiceSamples: readonly string[]): number {
 
 /** A dash becomes a comma, since a spaced hyphen gives a machine away just as much. */
 export function withoutDashes(text: string): string {
-  return text.replace(RANGE_DASH, '-').replace(DASH, (dash, at: number, whole: string) => {
+  const evenlySpaced = text.replace(/ {2,}/g, ' ');
+  return evenlySpaced.replace(RANGE_DASH, '-').replace(DASH, (dash, at: number, whole: string) => {
     const before = whole[at - 1] ?? '\n';
     const after = whole[at + dash.length] ?? '\n';
     if (before === '\n' || /[\n.,!?]/.test(after)) return '';
