@@ -4,6 +4,7 @@ export const queryKeys = {
   profile: ['profile'],
   usage: ['usage'],
   matches: ['matches'],
+  reviews: ['reviews'],
   photo: (path: string) => ['photos', path],
   // "Delete all chats" resets every key that starts with this one.
   chats: ['chats'],

@@ -16,6 +16,8 @@ import MatchesScreen from '../screens/Matches/MatchesScreen';
 import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
 import PaywallScreen from '../screens/Paywall/PaywallScreen';
 import PrivacyScreen from '../screens/Privacy/PrivacyScreen';
+import ReviewScreen from '../screens/Review/ReviewScreen';
+import ReviewsScreen from '../screens/Review/ReviewsScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import WelcomeScreen from '../screens/Welcome/WelcomeScreen';
 import { useColors, useScheme } from '../theme';
@@ -68,6 +70,8 @@ function AppStack(): ReactNode {
       <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />
       <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
+      <Stack.Screen name="Reviews" component={ReviewsScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="Paywall" component={PaywallScreen} options={{ animation: 'slide_from_bottom' }} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />

@@ -26,6 +26,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Matches: 'matches',
       MatchEditor: { path: 'match/:id?', parse: { pick: (value) => value === 'true' } },
       Paywall: 'premium',
+      Reviews: 'reviews',
+      Review: 'reviews/:id',
       Settings: 'settings',
       EditProfile: 'settings/answers',
       Privacy: 'privacy',

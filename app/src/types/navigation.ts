@@ -18,6 +18,8 @@ export type RootStackParamList = {
   /** Without an `id` it adds a match, which `pick` also makes the chosen one. */
   MatchEditor: { id?: string; pick?: boolean } | undefined;
   Paywall: { reason: 'limit' | 'locked' } | undefined;
+  Reviews: undefined;
+  Review: { id: string };
   Settings: undefined;
   EditProfile: undefined;
   Privacy: undefined;
