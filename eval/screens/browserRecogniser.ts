@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
@@ -7,6 +6,7 @@ import { chromium } from '@playwright/test';
 import type { ScreenshotReading } from '@reply-coach/core';
 import { build } from 'esbuild';
 import Fastify from 'fastify';
+import { chromiumPath } from '../../scripts/chromium.ts';
 import { copyOcrAssets } from '../../scripts/ocrAssets.ts';
 
 export interface TimedReading extends ScreenshotReading {
@@ -41,8 +41,7 @@ async function readPickedFiles(input: HTMLInputElement): Promise<TimedReading> {
 export async function withBrowserRecogniser<Result>(
   use: (read: (files: string[]) => Promise<TimedReading>) => Promise<Result>,
 ): Promise<Result> {
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: chromiumPath() });
   const root = await mkdtemp(join(tmpdir(), 'recogniser-'));
   const server = Fastify();
   try {

@@ -1,7 +1,7 @@
 import { type Box, boxAround, middleOf, runsOf } from './page.ts';
 import { phraseOf } from './rows.ts';
 import { isTime, type TextLine } from './textLines.ts';
-import { QUOTE_LABEL, QUOTED_SELF } from './wording.ts';
+import { isQuotedSelf, isQuoteLabel, readsLikeSmallPrint } from './wording.ts';
 
 export interface Bubble extends Box {
   lines: TextLine[];
@@ -15,9 +15,11 @@ const WIDEST_QUOTE_INDENT_EMS = 1.3;
 const LONGEST_QUOTE_LINES = 4;
 
 /** Dates, receipts and notices. The shorter a text, the less sure its measured size. */
-export function isSmallPrint(line: TextLine, bodySize: number): boolean {
-  const limit = isTime(line) || line.text.length >= 8 ? 0.87 : line.text.length >= 4 ? 0.83 : 0.7;
-  return line.size < bodySize * limit;
+function isSmallPrint({ text, size }: TextLine, bodySize: number): boolean {
+  const share = size / bodySize;
+  if (share < 0.7) return true;
+  if (share < 0.9 && readsLikeSmallPrint(text)) return true;
+  return share < (text.length >= 8 ? 0.87 : 0.8) && text.length >= 4;
 }
 
 function wraps(line: TextLine, above: TextLine, bodySize: number): boolean {
@@ -38,7 +40,7 @@ function quoteAbove(reply: TextLine, above: TextLine[], bodySize: number, name?:
 
   const indent = (last.left - reply.left) / bodySize;
   if (indent < 0.2 || indent > WIDEST_QUOTE_INDENT_EMS || reply.top - last.bottom > bodySize * 1.6) return [];
-  const hasAuthor = quote.length > 1 && (quote[0].text === name || QUOTED_SELF.test(quote[0].text));
+  const hasAuthor = quote.length > 1 && (quote[0].text === name || isQuotedSelf(quote[0].text));
   const { text, size } = phraseOf(quote.flatMap((line) => line.words));
   return hasAuthor || (text.length > 10 && size < bodySize * 0.95) ? quote : [];
 }
@@ -63,7 +65,7 @@ export function bubblesOf(lines: TextLine[], bodySize: number, name?: string): B
   );
   const followsQuoteLabel = (line: TextLine): boolean => {
     const above = lines[lines.indexOf(line) - 1];
-    return above !== undefined && QUOTE_LABEL.test(above.text) && above.size < bodySize * 0.93;
+    return above !== undefined && isQuoteLabel(above.text) && above.size < bodySize * 0.93;
   };
 
   return blocks

@@ -1,6 +1,13 @@
 import { leanOf, middleOf, type RecognisedPage, widthOf } from './page.ts';
 import { isLegible, type Phrase, type Row } from './rows.ts';
-import { BOTTOM_KEY, CLOCK, HEADER_LABEL, INPUT_HINT, SEND_BUTTON } from './wording.ts';
+import {
+  hasClock,
+  isBottomKey,
+  isHeaderLabel,
+  isInputHint,
+  isSendButton,
+  readsLikeSmallPrint,
+} from './wording.ts';
 
 /** The part of a screenshot between the app's header and its input field. */
 export interface Frame {
@@ -32,7 +39,7 @@ export function isWholeScreen({ width, height }: RecognisedPage): boolean {
 
 function isStatusBar(row: Row, page: RecognisedPage): boolean {
   if (middleOf(row) > page.width * STATUS_BAR_DEPTH) return false;
-  const hasReading = CLOCK.test(row.text) || /\d ?%|\b(?:[45]G|LTE)\b/.test(row.text);
+  const hasReading = hasClock(row.text) || /\d ?%|\b(?:[45]G|LTE)\b/.test(row.text);
   const hasSentence = row.phrases.some(({ text }) => /\p{L}{2} \p{L}{3}/u.test(text));
   return hasReading && !hasSentence && (isWholeScreen(page) || widthOf(row) > page.width * 0.7);
 }
@@ -46,19 +53,22 @@ function nameIn(row: Row, page: RecognisedPage): Phrase | undefined {
       phrase.words.length <= 4 &&
       phrase.left > page.width * 0.08 &&
       leanOf(phrase, page) < 0.1 &&
-      !CLOCK.test(phrase.text) &&
-      !HEADER_LABEL.test(phrase.text),
+      !hasClock(phrase.text) &&
+      !isHeaderLabel(phrase.text),
   );
 }
 
 /** Without a status bar, a name must not be where a message or a date could be. */
 function headsCroppedPicture(name: Phrase, below: Row[], page: RecognisedPage): boolean {
-  const isLabelled = below[0]?.phrases.some(({ text }) => HEADER_LABEL.test(text));
+  const isLabelled = below[0]?.phrases.some(({ text }) => isHeaderLabel(text));
   const isInColumn = below.some((row) =>
     row.phrases.some(({ left }) => Math.abs(left - name.left) < 0.2 * name.size),
   );
   const isIndented = name.left > page.width * 0.19 && middleOf(name) < page.width * CROPPED_HEADER_DEPTH;
-  return isLabelled || (isIndented && !isInColumn && /^(?:\p{Lu}\S* ?)+\W*$/u.test(name.text));
+  return (
+    isLabelled ||
+    (isIndented && !isInColumn && !readsLikeSmallPrint(name.text) && /^(?:\p{Lu}\S* ?)+\W*$/u.test(name.text))
+  );
 }
 
 function withoutHeader(all: Row[], page: RecognisedPage): Pick<Frame, 'rows' | 'name'> {
@@ -73,7 +83,7 @@ function withoutHeader(all: Row[], page: RecognisedPage): Pick<Frame, 'rows' | '
   const isLabel = (row: Row): boolean =>
     row.phrases.some(
       (phrase) =>
-        HEADER_LABEL.test(phrase.text) ||
+        isHeaderLabel(phrase.text) ||
         (Math.abs(phrase.left - name.left) < name.size / 2 && phrase.top - name.bottom < name.size * 0.8),
     );
   const header = below.filter((row) => isInHeader(row) && isLabel(row)).at(-1) ?? name;
@@ -95,11 +105,9 @@ function isKeyRow(row: Row, page: RecognisedPage): boolean {
 /** The height of the top row of keys. Recognisers skip lone letters at will, so the space bar also tells. */
 function topKeysOf(rows: Row[], page: RecognisedPage): number | undefined {
   const low = rows.filter((row) => middleOf(row) > page.height - page.width * 0.9);
-  const bottomKeys = low.filter(
-    ({ phrases }) => phrases.filter(({ text }) => BOTTOM_KEY.test(text)).length > 1,
-  );
+  const bottomKeys = low.filter(({ phrases }) => phrases.filter(({ text }) => isBottomKey(text)).length > 1);
   const heights = [
-    ...low.filter((row) => isKeyRow(row, page) && !CLOCK.test(row.text)).map(middleOf),
+    ...low.filter((row) => isKeyRow(row, page) && !hasClock(row.text)).map(middleOf),
     ...bottomKeys.map((row) => middleOf(row) - page.width * KEY_ROW_PITCH * 3),
   ];
   return heights.length > 0 ? Math.min(...heights) : undefined;
@@ -116,9 +124,11 @@ function withoutInput(all: Row[], page: RecognisedPage): Omit<Frame, 'name'> {
   const inputTop = keys ? keys - page.width * INPUT_ABOVE_KEYS : page.height - page.width * INPUT_DEPTH;
   const low = rows.filter((row) => middleOf(row) > inputTop);
 
-  const hint = low.find((row) => row.phrases.some(({ text }) => INPUT_HINT.test(text)));
+  const hint = low.find(({ phrases }) =>
+    phrases.some(({ text }) => isInputHint(text) && !isSendButton(text)),
+  );
   if (hint) return { rows: rows.slice(0, rows.indexOf(hint)), draftBelow: Infinity, hasInput: true };
-  const canSend = low.some((row) => row.phrases.slice(1).some(({ text }) => SEND_BUTTON.test(text)));
+  const canSend = low.some((row) => row.phrases.slice(1).some(({ text }) => isSendButton(text)));
   const hasInput = keys !== undefined || canSend;
   return { rows, draftBelow: hasInput || isWholeScreen(page) ? inputTop : Infinity, hasInput };
 }

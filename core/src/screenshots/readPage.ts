@@ -1,11 +1,12 @@
 import type { Turn } from '../schemas/index.ts';
-import { type Bubble, bubblesOf, isSmallPrint } from './bubbles.ts';
-import { frameOf, isWholeScreen } from './frame.ts';
+import { type Bubble, bubblesOf } from './bubbles.ts';
+import { frameOf } from './frame.ts';
+import { looksLikeChat } from './looksLikeChat.ts';
 import { leanOf, middleOf, type RecognisedPage, widthOf } from './page.ts';
-import { isLegible, rowsOf } from './rows.ts';
+import { isLegible, rowsOf, SURE } from './rows.ts';
 import { type TextLine, textLinesOf } from './textLines.ts';
 import { bodySizeOf } from './typeSize.ts';
-import { CLOCK } from './wording.ts';
+import { isNotice } from './wording.ts';
 
 export interface PageReading {
   turns: Turn[];
@@ -17,7 +18,6 @@ const FURTHEST_LEFT_COLUMN = 0.22;
 const RIGHT_COLUMN = 0.86;
 const CENTRED = 0.025;
 const NARROWEST_WRAPPED_TEXT = 0.4;
-const WIDEST_BUBBLE_TEXT = 0.84;
 
 /** Where the match's messages start. A wide bubble may lean either way, but its left edge tells. */
 function leftColumnOf(bubbles: Bubble[], page: RecognisedPage): number | undefined {
@@ -33,9 +33,15 @@ function leftColumnOf(bubbles: Bubble[], page: RecognisedPage): number | undefin
   return starts.sort((a, b) => company(b) - company(a) || a - b)[0];
 }
 
-/** Undefined for centred text, which is the app speaking. */
+/** What a photo or a sticker is read as, and also "ok": only its place can tell them apart. */
+function isScrap({ text, confidence }: TextLine): boolean {
+  return !/[\p{L}\p{N}]{4}/u.test(text) && (confidence < SURE || text.length < 2);
+}
+
+/** Undefined for centred text, which is the app speaking, and for scraps on neither side. */
 function speakerOf(bubble: Bubble, column: number, page: RecognisedPage): Turn['speaker'] | undefined {
   if (Math.abs(bubble.left - column) < page.width * 0.015) return 'them';
+  if (bubble.right < page.width * RIGHT_COLUMN && bubble.lines.every(isScrap)) return undefined;
   const isCentred = bubble.lines.every(
     (line) => Math.abs(leanOf({ ...line, right: line.reach }, page)) < CENTRED,
   );
@@ -54,38 +60,27 @@ function isDraft(lowest: Bubble, draftBelow: number, column: number, page: Recog
   );
 }
 
-/** Articles fill the width, and settings pair labels with values. */
-function isDocument(lines: TextLine[], page: RecognisedPage): boolean {
-  const odd = lines.filter((line) => line.hasNeighbour || widthOf(line) > page.width * WIDEST_BUBBLE_TEXT);
-  return odd.length > 1 && odd.length > lines.length / 4;
-}
-
 /** The turns in one picture; none when it shows no chat. */
 export function readPage(page: RecognisedPage): PageReading {
   const { rows, name, draftBelow, hasInput } = frameOf(rowsOf(page), page);
   const phrases = rows.flatMap((row) => row.phrases).filter(isLegible);
-  const offCentre = phrases.filter(
+  // Notices are centred and times start with a digit; neither says how large the messages are.
+  const likelyMessages = phrases.filter(
     (phrase) => Math.abs(leanOf(phrase, page)) > CENTRED && !/^\d/.test(phrase.text),
   );
-  const bodySize = bodySizeOf(offCentre.length > 0 ? offCentre : phrases);
+  const bodySize = bodySizeOf(likelyMessages.length > 0 ? likelyMessages : phrases);
   const lines = textLinesOf(rows, bodySize);
 
   const bubbles = bubblesOf(lines, bodySize, name);
   const column = leftColumnOf(bubbles.slice(0, -1), page) ?? leftColumnOf(bubbles, page) ?? -Infinity;
   const lowest = bubbles.at(-1);
   if (lowest && isDraft(lowest, draftBelow, column, page)) bubbles.pop();
+  if (!looksLikeChat({ page, lines, bubbles, hasInput })) return { turns: [] };
 
   const turns = bubbles.flatMap((bubble) => {
     const speaker = speakerOf(bubble, column, page);
-    return speaker ? { speaker, text: bubble.lines.map((line) => line.text).join(' ') } : [];
+    const text = bubble.lines.map((line) => line.text).join(' ');
+    return speaker && !isNotice(text) ? { speaker, text } : [];
   });
-
-  // Text down the left alone could be any list, unless something else says chat or the user cropped to it.
-  const isChat =
-    hasInput ||
-    bubbles.some((bubble) => leanOf(bubble, page) > CENTRED * 2) ||
-    lines.some((line) => line.hasTime || (isSmallPrint(line, bodySize) && CLOCK.test(line.text))) ||
-    !isWholeScreen(page);
-  const hasWords = turns.some((turn) => /\p{L}{2}/u.test(turn.text));
-  return isChat && hasWords && !isDocument(lines, page) ? { turns, name } : { turns: [] };
+  return turns.some(({ text }) => /\p{L}{2}/u.test(text)) ? { turns, name } : { turns: [] };
 }

@@ -28,7 +28,8 @@ export interface Row extends Box {
 const WIDEST_SPACE_EMS = 0.6;
 export const SURE = 0.9;
 const LEAST_CONFIDENCE = 0.55;
-const EMOJI_REMAINS = /^[©®™°«»]*$/;
+const EMOJI_REMAINS = /^$|^[^\p{L}\p{N}]*[©®™°«»¢§¥][^\p{L}\p{N}]*$/u;
+const WILD_GUESS = 0.35;
 
 export function phraseOf(words: RecognisedWord[]): Phrase {
   const letters = words.reduce((sum, word) => sum + word.text.length, 0);
@@ -56,6 +57,14 @@ function mendStrokes(word: RecognisedWord): string {
     .replace(/^[Il|1](['’])[Il|1]{1,2}$/, 'I$1ll');
 }
 
+/** Emoji and ticks, which mostly end a line, are read as symbols or as a wild guess at a letter or two. */
+function isEmojiRemains(word: RecognisedWord, index: number, line: RecognisedWord[]): boolean {
+  const endsLine = index > 0 && index === line.length - 1;
+  return (
+    EMOJI_REMAINS.test(word.text) || (endsLine && word.text.length < 3 && (word.confidence ?? 1) < WILD_GUESS)
+  );
+}
+
 /** Gathers lines around the longest one at their height, so that an icon between two cannot join them. */
 function levelsOf(lines: Phrase[], size: number): Phrase[][] {
   const levels: [Phrase, ...Phrase[]][] = [];
@@ -72,7 +81,8 @@ export function rowsOf(page: RecognisedPage): Row[] {
     .map((words) =>
       words
         .map((word) => ({ ...word, text: mendStrokes(word) }))
-        .filter((word) => !EMOJI_REMAINS.test(word.text) && widthOf(word) > 0 && heightOf(word) > 0),
+        .filter((word) => widthOf(word) > 0 && heightOf(word) > 0)
+        .filter((word, index, line) => !isEmojiRemains(word, index, line)),
     )
     .filter((words) => words.length > 0)
     .map(phraseOf);

@@ -13,6 +13,7 @@ export interface TextLine extends Phrase {
 
 // The colon is often lost, and delivery ticks are read as a few stray characters.
 const TIME = /^(?:\p{L}{4,10} )?(?:\d{1,2}\.?\d\d|\w{1,2}:\d\d?)(?: ?[ap]\.? ?m\.?)?(?: ?\S{1,3}){0,2}$/iu;
+const MISREAD_TIME = /^(?=\S{3})(?:\S?\S?\d\S{0,3}|\S{3,5} [ap]\S)(?: \S{1,2}){0,2}$/i;
 const LONGEST_TIME_WORDS = 5;
 /** Emoji leave a hole in their line. */
 const WIDEST_HOLE_EMS = 4.5;
@@ -22,8 +23,8 @@ function startsTime(words: RecognisedWord[], index: number, bodySize: number): b
   const [before, first] = [words[index - 1], words[index]];
   if (!before || !first || words.length - index > LONGEST_TIME_WORDS) return false;
   const rest = phraseOf(words.slice(index));
-  if (!TIME.test(rest.text)) return false;
   const gap = (first.left - before.right) / bodySize;
+  if (!TIME.test(rest.text)) return gap > 0.45 && rest.confidence < SURE && MISREAD_TIME.test(rest.text);
   const isSmall = typeSizeOf([first]) < bodySize * 0.85 || heightOf(first) < bodySize * 0.6;
   return /\d/.test(first.text) ? gap > 0.7 || (gap > 0.3 && isSmall) : gap > 0.45 && isSmall;
 }

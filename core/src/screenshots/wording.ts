@@ -1,24 +1,40 @@
-/** What chat apps draw around a conversation, and so never reaches a paste. */
-const anyOf = (...patterns: string[]): RegExp => new RegExp(`^(?:${patterns.join('|')})[.…]*$`, 'iu');
+import { fold, splitLines } from '../conversation/lines.ts';
+import { isScreenText } from '../conversation/screenText.ts';
+import { PRONOUNS, REPLIED } from '../conversation/wording/labels.ts';
+import { NOTICE, SCREEN_WORDING } from '../conversation/wording/notices.ts';
+import { exactly } from '../conversation/wording/patterns.ts';
 
-export const CLOCK = /\d[:.]\d\d/;
+type Test = (text: string) => boolean;
 
-export const INPUT_HINT = anyOf(
-  '(?:(?:type|send|write|start|enter) (?:a |your )?)?(?:i|text |rcs |signal )?message(?: \\S+){0,2}',
-  'say something(?: \\S+)?',
-  'send a chat',
-  'aa',
-  'mensaje|mensagem|messaggio|nachricht|bericht',
+function says(...wordings: RegExp[]): Test {
+  return (text) => wordings.some((wording) => wording.test(fold(text)));
+}
+
+// Wording that pastes also carry comes from their reader; only what is never copied is listed here.
+export const isInputHint = says(
+  SCREEN_WORDING,
+  exactly(
+    '(?:rcs |signal |your )?message|say something(?: \\S+)?|mensaje|mensagem|messaggio|nachricht|bericht',
+  ),
 );
-export const SEND_BUTTON = anyOf('send', 'enviar', 'envoyer', 'senden', 'invia');
-export const BOTTOM_KEY = anyOf('space', 'return', '\\??123', 'espacio', 'espace', 'leerzeichen');
-
-export const HEADER_LABEL = anyOf(
-  'back|chats?|messages|matches|profile|chat profile|details',
-  'online|typing|active (?:now|today|yesterday|.* ago)|last seen .*|tap (?:here )?for .*',
+export const isSendButton = says(exactly('send|enviar|envoyer|senden|invia'));
+export const isBottomKey = says(exactly('space|return|\\??123|espacio|espace|leerzeichen'));
+export const isHeaderLabel = says(
+  exactly(
+    'back|chats?|messages|matches|profile|chat profile|details',
+    'online|typing|active (?:now|today|yesterday|.* ago)|last seen .*|tap (?:here )?for .*',
+  ),
 );
 
 /** Heads a quoted message inside a bubble, as the contact's name does. */
-export const QUOTED_SELF = anyOf('you', 'tú', 'vous', 'du', 'você', 'tu');
-/** Stands above a quoted message that has a bubble of its own. */
-export const QUOTE_LABEL = anyOf('(?:\\S+ ){0,3}replied(?: to (?!.*(?:story|note)).*)?');
+export const isQuotedSelf = says(PRONOUNS.you);
+/** Stands above a quoted message that has a bubble of its own. A quoted story has no text to skip. */
+export const isQuoteLabel: Test = (text) =>
+  says(REPLIED, exactly('you replied|replied to .*'))(text) && !/story|note/i.test(text);
+
+/** Deleted messages and missed calls, which get a bubble like any message, often with an icon first. */
+export const isNotice: Test = (text) => [text, text.replace(/^\S{1,3} (?=\p{Lu})/u, '')].some(says(NOTICE));
+/** Dates, receipts and banners. People write "Monday" and "Sent" too, so this never decides alone. */
+export const readsLikeSmallPrint: Test = (text) => splitLines(text).some(isScreenText);
+
+export const hasClock: Test = (text) => /\d[:.]\d\d/.test(text);

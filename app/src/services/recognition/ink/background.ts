@@ -7,19 +7,26 @@ const SAME_SURFACE_STEP = 6;
 const SAME_BACKGROUND = 28;
 /** The side of a square, in picture widths. */
 const SMALLEST_BACKGROUND = 1 / 22;
+/** Parts of a photo are smooth too, but few are of one shade. */
+const LEAST_FLAT_SHARE = 0.4;
 
 /** Marks the large, smooth areas: the page, the bubbles and the keys. */
 export function findBackground(image: GreyImage): Uint8Array {
   const { width, pixels } = image;
   const smooth = new Uint8Array(pixels.length);
+  const flat = new Uint8Array(pixels.length);
   for (let at = 0; at < pixels.length - width; at++) {
     const shade = pixels[at] ?? 0;
     const gradient = Math.abs((pixels[at + 1] ?? 0) - shade) + Math.abs((pixels[at + width] ?? 0) - shade);
     if (gradient < SMOOTH_GRADIENT) smooth[at] = 1;
+    if (gradient <= 1) flat[at] = 1;
   }
   const background = new Uint8Array(pixels.length);
   forEachRegion(image, smooth, SAME_SURFACE_STEP, (region) => {
     if (region.length < (width * SMALLEST_BACKGROUND) ** 2) return;
+    let flatPixels = 0;
+    for (let index = 0; index < region.length; index++) flatPixels += flat[region[index] ?? 0] ?? 0;
+    if (flatPixels < region.length * LEAST_FLAT_SHARE) return;
     for (let index = 0; index < region.length; index++) background[region[index] ?? 0] = 1;
   });
   return background;

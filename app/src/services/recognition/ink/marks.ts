@@ -38,7 +38,7 @@ function markOf(region: Int32Array, { width, pixels }: GreyImage, peak: number):
 function isLetterShaped(mark: Mark, area: number, pictureWidth: number): boolean {
   const [width, height] = [widthOf(mark), heightOf(mark)];
   const isSquare = Math.min(width, height) > pictureWidth * SMALLEST_EMOJI && width < height * 1.3;
-  const isDisc = isSquare && area > width * height * 0.6;
+  const isDisc = isSquare && area > width * height * 0.72;
   const isRule = width > pictureWidth * 0.1 && width > height * 15;
   return height < pictureWidth * TALLEST_LETTER && !isDisc && !isRule;
 }

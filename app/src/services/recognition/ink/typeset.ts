@@ -19,10 +19,13 @@ const EXTRA_SPACE = 0.2;
 const DOT = 0.2;
 const DOT_TO_STEM = 0.16;
 const SMALLEST_PHRASE = 0.3;
+const SMALLEST_ICON = 0.88;
 
 /** In pixels. Anything lower is a dot or a speck at any readable size. */
 const LOWEST_LETTER = 10;
 const MARGIN = 24;
+/** More than a scrolling screenshot of a long chat has. Gravel and leaves have thousands. */
+const MOST_PHRASES = 400;
 
 /** About a third of all letters have neither ascender nor descender. */
 function emOf(marks: Mark[]): number {
@@ -52,7 +55,15 @@ function phrasesOf(marks: Mark[], em: number): Mark[][] {
     }
     phrases.push(phrase.sort((a, b) => a.left - b.left));
   }
-  return phrases.filter((phrase) => heightOf(boxAround(phrase)) > em * SMALLEST_PHRASE);
+  return phrases;
+}
+
+/** False for specks, and for icons such as the heart beside each message on Tinder. */
+function couldBeText(phrase: Mark[], em: number): boolean {
+  const box = boxAround(phrase);
+  const [width, height] = [widthOf(box), heightOf(box)];
+  const isIcon = phrase.length === 1 && Math.min(width, height) > em * SMALLEST_ICON && width < height * 1.4;
+  return height > em * SMALLEST_PHRASE && !isIcon;
 }
 
 function place(phrases: Mark[][], em: number): Placed[] {
@@ -87,7 +98,8 @@ function isCentredIn(inner: Box, outer: Box): boolean {
  */
 export function typeset(marks: Mark[]): Sheet {
   const em = emOf(marks);
-  const placed = place(phrasesOf(marks, em), em);
+  const phrases = phrasesOf(marks, em).filter((phrase) => couldBeText(phrase, em));
+  const placed = place(phrases.length > MOST_PHRASES ? [] : phrases, em);
   const width = placed.reduce((most, { right }) => Math.max(most, right), 0) + MARGIN;
   const height = placed.reduce((most, { bottom }) => Math.max(most, bottom), 0) + MARGIN;
   const pixels = new Uint8Array(width * height).fill(255);
