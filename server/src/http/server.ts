@@ -2,8 +2,9 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { LIMITS } from '@reply-coach/core';
 import { errorSchema } from '@reply-coach/core/schemas';
-import { notFound } from '../apiError.ts';
+import { ApiError, notFound } from '../apiError.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { authenticate } from '../features/auth/sessions.ts';
 import { sendError } from './errors.ts';
@@ -14,6 +15,8 @@ import { securityHeaders } from './securityHeaders.ts';
 import { serveWebApp } from './webApp.ts';
 
 const MAX_BODY_BYTES = 256 * 1024;
+/** The longest valid list is a transcript of one-character turns. */
+const MAX_LIST_ITEMS = LIMITS.conversation;
 
 export interface ServerOptions {
   /** Routes that only this way of running has. */
@@ -90,5 +93,14 @@ function guardRoutes(api: Api, dependencies: Dependencies): void {
     reply.header('cache-control', 'no-store');
     const isPublic = request.routeOptions.schema?.security?.length === 0;
     if (!isPublic) request.userId = await authenticate(dependencies, request.headers.authorization);
+  });
+  // Validation describes every bad item, which for a huge list would hold up all other requests.
+  api.addHook('preValidation', async ({ body }) => {
+    if (typeof body !== 'object' || body === null) return;
+    for (const [field, value] of Object.entries(body)) {
+      if (Array.isArray(value) && value.length > MAX_LIST_ITEMS) {
+        throw new ApiError('invalid_request', `${field}: has too many items`);
+      }
+    }
   });
 }
