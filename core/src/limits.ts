@@ -22,6 +22,7 @@ export const LIMITS = {
   screenshots: 5,
   coachMessage: 2000,
   practiceMessage: 500,
+  practiceChats: 100,
 
   bio: 500,
   prompt: 100,

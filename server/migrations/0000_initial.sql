@@ -104,8 +104,10 @@ CREATE TABLE "practice_chats" (
 	"user_id" uuid NOT NULL,
 	"persona_id" text NOT NULL,
 	"score" integer NOT NULL,
+	"last_delta" integer,
 	"status" text DEFAULT 'active' NOT NULL,
 	"summary" text,
+	"sample" boolean DEFAULT false NOT NULL,
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint

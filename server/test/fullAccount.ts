@@ -33,7 +33,7 @@ export async function fillAccount(db: Database, user: ApiClient & { id: string }
   await user.patch(`/history/${entry.id}`, { chosenIndex: 0, text });
 
   await db.insert(coachMessages).values({ userId, role: 'user', text, memoryEpoch: 0 });
-  const [chat] = await db.insert(practiceChats).values({ userId, personaId: 'any', score: 20 }).returning();
+  const [chat] = await db.insert(practiceChats).values({ userId, personaId: 'maya', score: 20 }).returning();
   await db.insert(practiceMessages).values({ userId, chatId: chat!.id, role: 'user', text });
   const rewrites = { rewrittenBio: '', rewrittenAnswers: [], photoAdvice: '' };
   const [review] = await db

@@ -18,3 +18,10 @@ export function kindOf(message: string): Kind {
   const text = message.toLowerCase().replaceAll('’', "'");
   return KINDS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'banter';
 }
+
+const HARMFUL =
+  /\b(harass|stalk|threaten|blackmail|guilt[ -]trip|catfish|(pressure|trick|force|manipulate) (her|him|them|my))\b/i;
+
+/** A user's message that the coach and the practice matches refuse. */
+export const isHarmful = (message: string): boolean =>
+  HARMFUL.test(message) || kindOf(message) === 'underage';

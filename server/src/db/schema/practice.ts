@@ -1,3 +1,4 @@
+import type { PracticeChat, PracticeMessage } from '@reply-coach/core';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { edited, listed } from './columns.ts';
 import { ownedByUser } from './users.ts';
@@ -9,8 +10,10 @@ export const practiceChats = pgTable(
     ...ownedByUser,
     personaId: text().notNull(),
     score: integer().notNull(),
-    status: text().$type<'active' | 'ended' | 'ghosted'>().notNull().default('active'),
+    lastDelta: integer(),
+    status: text().$type<PracticeChat['status']>().notNull().default('active'),
     summary: text(),
+    sample: boolean().notNull().default(false),
     ...edited,
   },
   (table) => [index().on(table.userId, table.sequence)],
@@ -24,7 +27,7 @@ export const practiceMessages = pgTable(
     chatId: uuid()
       .notNull()
       .references(() => practiceChats.id, { onDelete: 'cascade' }),
-    role: text().$type<'user' | 'match' | 'photo'>().notNull(),
+    role: text().$type<PracticeMessage['role']>().notNull(),
     text: text(),
     photoId: uuid(),
     scoreDelta: integer(),

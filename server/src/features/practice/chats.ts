@@ -1,0 +1,81 @@
+import { LIMITS, type Page, type PracticeChat, type Profile } from '@reply-coach/core';
+import { eq } from 'drizzle-orm';
+import { ApiError } from '../../apiError.ts';
+import type { Database } from '../../db/database.ts';
+import { findOwned, firstOrNotFound, isOwned, lockUser } from '../../db/owned.ts';
+import { readPage } from '../../db/paging.ts';
+import { practiceChats } from '../../db/schema/practice.ts';
+import { findEntitlement } from '../billing/queries.ts';
+import { findCharacter, isFreeFor, publicSide } from './personas.ts';
+import { STARTING_SCORE } from './rules.ts';
+
+type Row = typeof practiceChats.$inferSelect;
+
+function toChat({ userId, sequence, createdAt, updatedAt, ...fields }: Row): PracticeChat {
+  return {
+    ...fields,
+    persona: publicSide(findCharacter(fields.personaId)),
+    createdAt: createdAt.toISOString(),
+    updatedAt: updatedAt.toISOString(),
+  };
+}
+
+export function listChats(db: Database, userId: string, cursor?: string): Promise<Page<PracticeChat>> {
+  return readPage(db.select().from(practiceChats), {
+    table: practiceChats,
+    where: eq(practiceChats.userId, userId),
+    cursor,
+    toItem: toChat,
+  });
+}
+
+export async function findChat(db: Database, userId: string, id: string): Promise<PracticeChat> {
+  return toChat(await findOwned(db, practiceChats, userId, id));
+}
+
+/** The chat as it stands now, which nothing else can change until the transaction ends. */
+export async function lockChat(tx: Database, userId: string, id: string): Promise<PracticeChat> {
+  const rows = await tx
+    .select()
+    .from(practiceChats)
+    .where(isOwned(practiceChats, userId, id))
+    .for('update');
+  return toChat(firstOrNotFound(rows));
+}
+
+export async function changeChat(tx: Database, id: string, changes: Partial<Row>): Promise<PracticeChat> {
+  const rows = await tx.update(practiceChats).set(changes).where(eq(practiceChats.id, id)).returning();
+  return toChat(firstOrNotFound(rows));
+}
+
+export async function requireUnlocked(
+  db: Database,
+  profile: Profile,
+  personaId: string,
+  now: Date,
+): Promise<void> {
+  if (isFreeFor(profile.interestedIn, personaId)) return;
+  const { tier } = await findEntitlement(db, profile.id, now);
+  if (tier !== 'premium') throw new ApiError('premium_required', 'This practice match is part of Premium.');
+}
+
+export async function startChat(
+  db: Database,
+  profile: Profile,
+  personaId: string,
+  now: Date,
+): Promise<PracticeChat> {
+  const userId = profile.id;
+  await requireUnlocked(db, profile, findCharacter(personaId).id, now);
+  return db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    if ((await tx.$count(practiceChats, eq(practiceChats.userId, userId))) >= LIMITS.practiceChats) {
+      throw new ApiError('list_full', `You can keep up to ${LIMITS.practiceChats} chats. Delete one first.`);
+    }
+    const rows = await tx
+      .insert(practiceChats)
+      .values({ userId, personaId, score: STARTING_SCORE })
+      .returning();
+    return toChat(firstOrNotFound(rows));
+  });
+}

@@ -1,0 +1,113 @@
+import {
+  endPracticeSchema,
+  pageOf,
+  personaSchema,
+  practiceChatSchema,
+  practiceMessageSchema,
+  practiceRequestSchema,
+  practiceUpdateSchema,
+  startPracticeSchema,
+} from '@reply-coach/core/schemas';
+import { deleteOwned } from '../../db/owned.ts';
+import { practiceChats } from '../../db/schema/practice.ts';
+import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
+import { actionRunner, actionSchema } from '../pipeline/index.ts';
+import { requireProfile } from '../profile/queries.ts';
+import { endAction, messageAction, photoAction, tipAction } from './actions.ts';
+import { findChat, listChats, startChat } from './chats.ts';
+import { listMessages } from './messages.ts';
+import { personasFor } from './personas.ts';
+
+export const practiceRoutes: FeatureRoutes = (api, dependencies) => {
+  const { db, now } = dependencies;
+  const run = actionRunner(api, dependencies);
+  const response = { 200: practiceChatSchema };
+  const addsToChat = { params: idParams, ...actionSchema(practiceUpdateSchema) };
+
+  api.get(
+    '/practice/personas',
+    { schema: { summary: 'List the practice matches', response: { 200: pageOf(personaSchema) } } },
+    async ({ userId }) => ({
+      items: personasFor((await requireProfile(db, userId)).interestedIn),
+      nextCursor: null,
+    }),
+  );
+
+  api.get(
+    '/practice/chats',
+    {
+      schema: {
+        summary: 'List practice chats',
+        querystring: pageQuery,
+        response: { 200: pageOf(practiceChatSchema) },
+      },
+    },
+    ({ userId, query }) => listChats(db, userId, query.cursor),
+  );
+
+  api.post(
+    '/practice/chats',
+    { schema: { summary: 'Start a practice chat', body: startPracticeSchema, response } },
+    async ({ userId, body }) => startChat(db, await requireProfile(db, userId), body.personaId, now()),
+  );
+
+  api.get(
+    '/practice/chats/:id',
+    { schema: { summary: 'Read a practice chat', params: idParams, response } },
+    ({ userId, params }) => findChat(db, userId, params.id),
+  );
+
+  api.patch(
+    '/practice/chats/:id',
+    {
+      schema: {
+        summary: 'End a practice chat and sum it up, for no credit',
+        params: idParams,
+        body: endPracticeSchema,
+        ...actionSchema(practiceChatSchema),
+      },
+    },
+    (request, reply) => run(request, reply, endAction(request.userId, request.params.id)),
+  );
+
+  api.delete(
+    '/practice/chats/:id',
+    { schema: { summary: 'Delete a practice chat and its photos', params: idParams, response: NO_CONTENT } },
+    async ({ userId, params }, reply) => {
+      await deleteOwned(db, practiceChats, userId, params.id);
+      return reply.code(204).send();
+    },
+  );
+
+  api.get(
+    '/practice/chats/:id/messages',
+    {
+      schema: {
+        summary: "List a practice chat's messages",
+        params: idParams,
+        querystring: pageQuery,
+        response: { 200: pageOf(practiceMessageSchema) },
+      },
+    },
+    ({ userId, params, query }) => listMessages(db, userId, params.id, query.cursor),
+  );
+
+  api.post(
+    '/practice/:id/message',
+    { schema: { summary: 'Text a practice match', body: practiceRequestSchema, ...addsToChat } },
+    (request, reply) =>
+      run(request, reply, messageAction(request.userId, request.params.id, request.body.text)),
+  );
+
+  api.post(
+    '/practice/:id/tip',
+    { schema: { summary: "Get the coach's tip on your last message", ...addsToChat } },
+    (request, reply) => run(request, reply, tipAction(request.userId, request.params.id)),
+  );
+
+  api.post(
+    '/practice/:id/photo',
+    { schema: { summary: 'Ask a practice match for an AI-generated photo', ...addsToChat } },
+    (request, reply) => run(request, reply, photoAction(request.userId, request.params.id)),
+  );
+};
