@@ -9,6 +9,9 @@ const WEEK = 7 * DAY;
 
 export const formatDate = (iso: string): string => format(iso, isThisYear(iso) ? 'MMM d' : 'PP');
 
+/** For a day that is the same everywhere, such as the first of the month. */
+export const formatUtcDate = (iso: string): string => formatDate(`${iso.slice(0, 10)}T00:00`);
+
 export const formatDateTime = (iso: string): string => format(iso, 'PP, p');
 
 /** A length of time in its largest whole unit, such as "3 h". */

@@ -1,9 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useState } from 'react';
 import { TabBar } from '../components/navigation/TabBar';
+import { useCoachMessages, useMemory } from '../hooks/useCoach';
 import { useDraft } from '../hooks/useDraft';
 import { useHistory } from '../hooks/useHistory';
 import { useMatches } from '../hooks/useMatches';
+import { usePracticeChats, usePracticeMessages } from '../hooks/usePractice';
 import AnalyseScreen from '../screens/Analyse/AnalyseScreen';
 import CoachScreen from '../screens/Coach/CoachScreen';
 import GenerateScreen from '../screens/Generate/GenerateScreen';
@@ -15,11 +17,22 @@ const Tabs = createBottomTabNavigator<MainTabParamList>();
 
 const renderTabBar = (props: BottomTabBarProps): ReactNode => <TabBar {...props} />;
 
+/** Older practice chats are kept once they have been opened. */
+const PRACTICE_CHATS_COPIED = 5;
+
+function PracticeCopy({ id }: { id: string }): null {
+  usePracticeMessages(id);
+  return null;
+}
+
 /** Loads the lists that must read offline even if the user has not opened them yet. */
-function OfflineCopies(): null {
+function OfflineCopies(): ReactNode {
   useHistory();
   useMatches();
-  return null;
+  useMemory();
+  useCoachMessages();
+  const chats = usePracticeChats().items?.slice(0, PRACTICE_CHATS_COPIED);
+  return chats?.map(({ id }) => <PracticeCopy key={id} id={id} />);
 }
 
 export function MainTabs(): ReactNode {

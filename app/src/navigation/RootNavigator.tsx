@@ -13,8 +13,10 @@ import HistoryScreen from '../screens/History/HistoryScreen';
 import HistoryEntryScreen from '../screens/HistoryEntry/HistoryEntryScreen';
 import MatchEditorScreen from '../screens/MatchEditor/MatchEditorScreen';
 import MatchesScreen from '../screens/Matches/MatchesScreen';
+import MemoryScreen from '../screens/Memory/MemoryScreen';
 import OnboardingScreen from '../screens/Onboarding/OnboardingScreen';
 import PaywallScreen from '../screens/Paywall/PaywallScreen';
+import PracticeChatScreen from '../screens/PracticeChat/PracticeChatScreen';
 import PrivacyScreen from '../screens/Privacy/PrivacyScreen';
 import ReviewScreen from '../screens/Review/ReviewScreen';
 import ReviewsScreen from '../screens/Review/ReviewsScreen';
@@ -68,6 +70,8 @@ function AppStack(): ReactNode {
       <Stack.Screen name="Home" component={MainTabs} />
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="HistoryEntry" component={HistoryEntryScreen} />
+      <Stack.Screen name="Memory" component={MemoryScreen} />
+      <Stack.Screen name="PracticeChat" component={PracticeChatScreen} />
       <Stack.Screen name="Matches" component={MatchesScreen} />
       <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
       <Stack.Screen name="Reviews" component={ReviewsScreen} />

@@ -23,6 +23,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       History: 'history',
       HistoryEntry: 'history/:id',
+      Memory: 'memory',
+      PracticeChat: 'practice/:id',
       Matches: 'matches',
       MatchEditor: { path: 'match/:id?', parse: { pick: (value) => value === 'true' } },
       Paywall: 'premium',

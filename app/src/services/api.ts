@@ -48,6 +48,9 @@ export const api = {
   delete: <Body = void>(url: string): Promise<Body> => request({ method: 'DELETE', url }),
 };
 
+/** For an AI call: the same key gives the same result, and is charged once. */
+export const withKey = (key: string): AxiosRequestConfig => ({ headers: { 'Idempotency-Key': key } });
+
 export function getPage<Item>(url: string, cursor: string | null): Promise<Page<Item>> {
   return api.get(url, { params: { cursor } });
 }

@@ -1,13 +1,11 @@
 import { LIMITS, type Outcome, type Page, type Review, type ReviewRequest } from '@reply-coach/core';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { api, getPage } from './api';
-
-/** The server's two minutes, and a little for the upload. */
-const REVIEW_TIMEOUT_MS = 135_000;
+import { LONG_REQUEST_TIMEOUT_MS } from '../config';
+import { api, getPage, withKey } from './api';
 
 export const reviewService = {
   rate: (request: ReviewRequest, key: string): Promise<Outcome<Review>> =>
-    api.post('/profile/review', request, { headers: { 'Idempotency-Key': key }, timeout: REVIEW_TIMEOUT_MS }),
+    api.post('/profile/review', request, { ...withKey(key), timeout: LONG_REQUEST_TIMEOUT_MS }),
   list: (cursor: string | null): Promise<Page<Review>> => getPage('/reviews', cursor),
   delete: (id: string): Promise<void> => api.delete(`/reviews/${id}`),
 

@@ -14,6 +14,8 @@ export type RootStackParamList = {
   Home: NavigatorScreenParams<MainTabParamList> | undefined;
   History: undefined;
   HistoryEntry: { id: string };
+  Memory: undefined;
+  PracticeChat: { id: string };
   Matches: undefined;
   /** Without an `id` it adds a match, which `pick` also makes the chosen one. */
   MatchEditor: { id?: string; pick?: boolean } | undefined;

@@ -8,16 +8,20 @@ import { IconButton } from '../shared/IconButton';
 import { Row } from '../shared/Layout';
 import { UsageTag } from './UsageTag';
 
+/** What fits in large type on a small phone. A coach's name may be twice as long. */
+const LARGE_TITLE_CHARACTERS = 10;
+
 /** Children are the tab's own icon buttons. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLong = title.length > LARGE_TITLE_CHARACTERS;
   return (
     <Row style={styles.header}>
       <AppText
-        variant="tabHeading"
+        variant={isLong ? 'heading' : 'tabHeading'}
         level={1}
-        numberOfLines={1}
+        numberOfLines={isLong ? 2 : 1}
         maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
