@@ -8,8 +8,8 @@ import { IconButton } from '../shared/IconButton';
 import { Row } from '../shared/Layout';
 import { UsageTag } from './UsageTag';
 
-/** What fits in large type on a small phone. A coach's name may be twice as long. */
-const LARGE_TITLE_CHARACTERS = 10;
+/** What fits in large type on a small phone. A coach's name may be far longer. */
+const LARGE_TITLE_CHARACTERS = 8;
 
 /** Children are the tab's own icon buttons. */
 export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {

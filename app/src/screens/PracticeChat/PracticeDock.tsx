@@ -6,7 +6,7 @@ import { Composer } from '../../components/chat/Composer';
 import { AppText } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
 import { FailureNotice } from '../../components/shared/FailureNotice';
-import { Row } from '../../components/shared/Layout';
+import { Column, Row } from '../../components/shared/Layout';
 import { useCapabilities, useUsage } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatUtcDate } from '../../i18n/dates';
@@ -30,7 +30,7 @@ export function PracticeDock(props: PracticeActions & { chat: PracticeChat }): R
   return (
     <>
       {failed && !isBusy && !outbox.error && <FailureNotice error={failed.error} onRetry={failed.retry} />}
-      <Row wraps>
+      <Row>
         <Button
           isSmall
           kind="tinted"
@@ -41,15 +41,17 @@ export function PracticeDock(props: PracticeActions & { chat: PracticeChat }): R
           disabled={disabled || !canTip}
         />
         {hasPhotos && (
-          <Button
-            isSmall
-            kind="tinted"
-            icon={isPremium ? 'camera' : 'lock'}
-            label={isPremium ? t('practice.photoLeft', { count: usage.photosLeft }) : t('practice.photo')}
-            onPress={() => (isPremium ? photo.send(chat.id) : navigate('Paywall', { reason: 'locked' }))}
-            isBusy={photo.pending !== undefined}
-            disabled={disabled || isOutOfPhotos}
-          />
+          <Column style={{ flexShrink: 1 }}>
+            <Button
+              isSmall
+              kind="tinted"
+              icon={isPremium ? 'camera' : 'lock'}
+              label={isPremium ? t('practice.photoLeft', { count: usage.photosLeft }) : t('practice.photo')}
+              onPress={() => (isPremium ? photo.send(chat.id) : navigate('Paywall', { reason: 'locked' }))}
+              isBusy={photo.pending !== undefined}
+              disabled={disabled || isOutOfPhotos}
+            />
+          </Column>
         )}
       </Row>
       {hasPhotos && isOutOfPhotos && (
