@@ -8,7 +8,7 @@ import { Column } from '../shared/Layout';
 import { Notice } from '../shared/Notice';
 import { SampleLabel } from '../shared/SampleLabel';
 import { PracticePhoto } from './PracticePhoto';
-import { toneOf } from './ScoreLine';
+import { signed, toneOf } from './ScoreLine';
 
 interface Props {
   message: PracticeMessage;
@@ -33,7 +33,7 @@ export const PracticeRow = memo(function PracticeRow({ message, name }: Props): 
       <ChatBubble speaker={role === 'user' ? 'me' : 'them'} text={text ?? ''} sample={sample} />
       {scoreDelta !== null && (
         <AppText variant="caption" color={tones[toneOf(scoreDelta)].ink} style={{ alignSelf: 'flex-end' }}>
-          {t('practice.deltaInFull', { delta: scoreDelta })}
+          {t('practice.deltaInFull', { delta: signed(scoreDelta) })}
         </AppText>
       )}
     </Column>

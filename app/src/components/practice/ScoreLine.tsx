@@ -6,6 +6,8 @@ import { Column, Row } from '../shared/Layout';
 import { ScoreBar } from '../shared/ScoreBar';
 import { Tag } from '../shared/Tag';
 
+export const signed = (delta: number): string => (delta > 0 ? `+${delta}` : String(delta));
+
 export const toneOf = (delta: number): 'success' | 'error' | 'neutral' =>
   delta > 0 ? 'success' : delta < 0 ? 'error' : 'neutral';
 
@@ -21,9 +23,7 @@ export function ScoreLine({
         <ScoreBar value={score} label={t('practice.score')} />
       </Column>
       <AppText variant="tag">{t('practice.scoreOutOf', { score })}</AppText>
-      {lastDelta !== null && (
-        <Tag tone={toneOf(lastDelta)} label={t('practice.delta', { delta: lastDelta })} />
-      )}
+      {lastDelta !== null && <Tag tone={toneOf(lastDelta)} label={signed(lastDelta)} />}
     </Row>
   );
 }
