@@ -26,35 +26,40 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   if (useIsKeyboardOpen()) return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof MainTabParamList;
-        const isActive = index === state.index;
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Ionicons
-              aria-hidden
-              name={ICONS[name]}
-              size={26}
-              color={colors[isActive ? 'accent' : 'secondary']}
-            />
-            <AppText variant="tabLabel" color={isActive ? 'text' : 'secondary'} maxFontSizeMultiplier={1.2}>
-              {t(`tabs.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <View style={[styles.ground, { height: bottom + sizes.tabBar / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof MainTabParamList;
+          const isActive = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Ionicons
+                aria-hidden
+                name={ICONS[name]}
+                size={26}
+                color={colors[isActive ? 'accent' : 'secondary']}
+              />
+              <AppText variant="tabLabel" color={isActive ? 'text' : 'secondary'} maxFontSizeMultiplier={1.2}>
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  // Hides the sliver of content that would scroll out beneath the bar.
+  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
   bar: {
     ...elevation.tabBar,
     position: 'absolute',

@@ -41,7 +41,8 @@ export function ReplyCard({ option, entryId, index, isRated, isChosen }: Props):
   const [awaitingBlanks, setAwaitingBlanks] = useState<Action | null>(null);
 
   const text = cleanText(edit ?? '') || option.text;
-  const isTop = isRated && entryId !== undefined && index === 0;
+  const rank = entryId ? index + 1 : null;
+  const isTop = isRated && rank === 1;
   const isSaved = isChosen && text === option.text;
 
   function keep(filled: string): void {
@@ -68,7 +69,7 @@ export function ReplyCard({ option, entryId, index, isRated, isChosen }: Props):
 
   return (
     <Card testID="reply-card" style={[styles.card, isTop && styles.top]}>
-      {isRated && <ReplyRating option={option} isTop={isTop} />}
+      {isRated && <ReplyRating option={option} rank={rank} />}
       {isEditing ? (
         <FormField
           isInset

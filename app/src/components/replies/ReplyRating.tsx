@@ -7,15 +7,22 @@ import { Column, Row } from '../shared/Layout';
 import { ScoreBar } from '../shared/ScoreBar';
 import { Tag } from '../shared/Tag';
 
+interface Props {
+  option: ReplyDraft;
+  /** Null until the whole set has arrived. */
+  rank: number | null;
+}
+
 /** A reply's style and its estimated chance of getting an answer. */
-export function ReplyRating({ option, isTop }: { option: ReplyDraft; isTop: boolean }): ReactNode {
+export function ReplyRating({ option, rank }: Props): ReactNode {
   const { t } = useTranslation();
   const { style, likelihood } = option;
   return (
     <Row spreads>
       <Row wraps gap="xs" style={styles.tags}>
         {style !== 'ranked' && <Tag label={t(`replies.styles.${style}`)} />}
-        {isTop && <Tag tone="accent" icon="star" label={t('replies.best')} />}
+        {rank === 1 && <Tag tone="accent" icon="star" label={t('replies.best')} />}
+        {style === 'ranked' && rank !== null && rank > 1 && <Tag label={t('replies.rank', { rank })} />}
       </Row>
       <Column gap="xxs" style={styles.estimate}>
         <AppText variant="caption" color="secondary" style={styles.figure}>

@@ -1,4 +1,4 @@
-import { LIMITS } from '@reply-coach/core';
+import { cleanText, LIMITS } from '@reply-coach/core';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
@@ -10,6 +10,7 @@ import { Button } from '../../components/shared/Button';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { Entrance } from '../../components/shared/Entrance';
 import { FailureNotice } from '../../components/shared/FailureNotice';
+import { IconButton } from '../../components/shared/IconButton';
 import { Column } from '../../components/shared/Layout';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollBody } from '../../components/shared/ScrollBody';
@@ -31,6 +32,12 @@ export default function GenerateScreen(): ReactNode {
     Keyboard.dismiss();
     scroll.current?.scrollTo({ y: formHeight.current + spacing.m });
   }, [isPending]);
+
+  function startAnother(): void {
+    // Anything typed since the last send is a draft, and stays.
+    if (cleanText(input) === shown?.input) setInput('');
+    scroll.current?.scrollTo({ y: 0 });
+  }
 
   return (
     <Screen header={<TabHeader title={t('tabs.Generate')} />}>
@@ -60,7 +67,15 @@ export default function GenerateScreen(): ReactNode {
           </Column>
         </Entrance>
         <FailureNotice error={error} onRetry={generate.retry} />
-        {shown && <GenerationResult {...shown} inputLines={2} />}
+        {shown && (
+          <GenerationResult
+            {...shown}
+            inputLines={2}
+            action={
+              <IconButton icon="edit" color="accent" label={t('generate.another')} onPress={startAnother} />
+            }
+          />
+        )}
         {shown && !isPending && shown.replies.options.length > 0 && (
           <Button
             kind="tinted"
