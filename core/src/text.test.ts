@@ -27,3 +27,8 @@ it('always gives well-formed text that cleaning again does not change', () => {
 it('counts an emoji as one character', () => {
   expect(countCharacters('hi 😀')).toBe(4);
 });
+
+it('keeps a pile of combining marks whole, and still normalises around it', () => {
+  const pile = '\u0301\u0323'.repeat(100);
+  expect(cleanText(`x${pile} cafe\u0301`)).toBe(`x${pile} caf\u00E9`);
+});

@@ -1,5 +1,7 @@
 // In Unicode mode a surrogate class matches only halves that have no partner.
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
+// No language stacks this many marks, and normalising such a run takes quadratic time.
+const MARK_PILE = /(\p{M}{31,})/u;
 const VISIBLE = /[^\s\p{Cf}\p{Cc}]/u;
 
 /** Makes any text safe to store and compare. Text with nothing visible in it becomes empty. */
@@ -8,7 +10,9 @@ export function cleanText(text: string): string {
     .replace(LONE_SURROGATE, '')
     .replaceAll('\0', '')
     .replace(/\r\n?/g, '\n')
-    .normalize('NFC')
+    .split(MARK_PILE)
+    .map((piece, index) => (index % 2 === 1 ? piece : piece.normalize('NFC')))
+    .join('')
     .trim();
   return VISIBLE.test(cleaned) ? cleaned : '';
 }

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { TabBar } from '../components/navigation/TabBar';
 import { useCoachMessages, useMemory } from '../hooks/useCoach';
 import { useDraft } from '../hooks/useDraft';
@@ -12,6 +13,9 @@ import GenerateScreen from '../screens/Generate/GenerateScreen';
 import PracticeScreen from '../screens/Practice/PracticeScreen';
 import ProfileOptimizerScreen from '../screens/ProfileOptimizer/ProfileOptimizerScreen';
 import type { MainTabParamList } from '../types/navigation';
+
+// On by default only on phones. Without it, a browser's Tab key wanders into the tabs behind.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<MainTabParamList>();
 

@@ -6,10 +6,14 @@ import { themedStyles } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export type SwipeRowProps = PropsWithChildren<{ onDelete: () => void }>;
+export type SwipeRowProps = PropsWithChildren<{
+  onDelete: () => void;
+  /** True from the start of a swipe until the row has closed again. */
+  onSwiped: (isSwiped: boolean) => void;
+}>;
 
 /** A swipe to the left uncovers Delete. The row must offer another way to it, for those who cannot swipe. */
-export default function SwipeRow({ onDelete, children }: SwipeRowProps): ReactNode {
+export default function SwipeRow({ onDelete, onSwiped, children }: SwipeRowProps): ReactNode {
   const styles = useStyles();
   const renderAction = (): ReactNode => (
     <Touchable aria-hidden tabIndex={-1} testID="swipe-delete" onPress={onDelete} style={styles.action}>
@@ -18,7 +22,12 @@ export default function SwipeRow({ onDelete, children }: SwipeRowProps): ReactNo
   );
   return (
     <GestureHandlerRootView style={styles.root}>
-      <Swipeable overshootRight={false} renderRightActions={renderAction}>
+      <Swipeable
+        overshootRight={false}
+        renderRightActions={renderAction}
+        onSwipeableOpenStartDrag={() => onSwiped(true)}
+        onSwipeableClose={() => onSwiped(false)}
+      >
         <View style={styles.row}>{children}</View>
       </Swipeable>
     </GestureHandlerRootView>

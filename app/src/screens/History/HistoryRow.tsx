@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { HistoryEntry } from '@reply-coach/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/shared/Avatar';
 import { Divider } from '../../components/shared/Divider';
@@ -18,6 +18,8 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
   const { navigate } = useNavigation();
   const { deleteNow, askToDelete } = useDeleteEntry();
   const alias = useMatch(entry.matchId)?.alias;
+  // A browser ends a drag with a click, which must not open the entry.
+  const [isSwiped, setSwiped] = useState(false);
   const { id } = entry;
 
   const look =
@@ -37,7 +39,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
 
   return (
     <>
-      <SwipeToDelete onDelete={() => deleteNow(id)}>
+      <SwipeToDelete onDelete={() => deleteNow(id)} onSwiped={setSwiped}>
         <Row style={{ gap: 0 }} testID="history-row">
           <Column fills>
             <ListRow
@@ -45,7 +47,7 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
               title={alias ?? look.title}
               aside={formatAgo(entry.createdAt)}
               detail={look.detail}
-              onPress={() => navigate('HistoryEntry', { id })}
+              onPress={() => isSwiped || navigate('HistoryEntry', { id })}
             />
           </Column>
           <IconButton

@@ -1,9 +1,8 @@
 import type { Usage } from '@reply-coach/core';
-import { subDays } from 'date-fns/subDays';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
 import { firstOrNotFound } from '../../db/owned.ts';
-import { type Cost, holds, usage } from '../../db/schema/usage.ts';
+import { type Cost, usage } from '../../db/schema/usage.ts';
 import { profiles } from '../../db/schema/users.ts';
 import { findEntitlement } from '../billing/queries.ts';
 import { type Counts, currentCounts } from './periods.ts';
@@ -21,11 +20,7 @@ export async function lockCounts(tx: Database, userId: string, timeZone: string,
       .onConflictDoNothing();
     return lockCounts(tx, userId, timeZone, now);
   }
-  if (counts !== stored) {
-    await tx.update(usage).set(counts).where(isUsers);
-    // An idempotency key is honoured for at least a day.
-    await tx.delete(holds).where(and(eq(holds.userId, userId), lt(holds.lapsesAt, subDays(now, 1))));
-  }
+  if (counts !== stored) await tx.update(usage).set(counts).where(isUsers);
   return counts;
 }
 
