@@ -17,10 +17,10 @@ export type Run<Case, Draft> =
 
 type QuestionOf<Case, Draft> = (evalCase: Case) => Question<Draft, unknown>;
 
-const answerSchema = z.object({ id: z.string(), content: z.string() });
+export const answerSchema = z.object({ id: z.string(), content: z.string() });
 
 /** A case's own id and its place in the file both hint at the expected answer. */
-const blindId = ({ id }: { id: string }): string => sha256(id).slice(0, 10);
+export const blindId = ({ id }: { id: string }): string => sha256(id).slice(0, 10);
 
 async function run<Case, Draft>(
   evalCase: Case,

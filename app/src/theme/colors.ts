@@ -54,7 +54,7 @@ const dark: Palette = {
   success: '#34D399',
   successTint: '#2C2C2C',
   warning: '#FBBF24',
-  warningTint: '#2C2C2C',
+  warningTint: '#3A2E12',
 };
 
 export const palettes = { light, dark };
