@@ -149,6 +149,25 @@ test('a flag comes first with its evidence, and a second analysis says what chan
   await expectAccessible(page);
 });
 
+test('a new analysis never shows the verdict of the one before', async ({ page, server, open }) => {
+  await open('analyse');
+  await previewChat(page);
+  await button(page, 'Analyse chat').click();
+  await button(page, 'New analysis').click();
+  await previewChat(page, 'Me: hi\nHer: hey');
+
+  server.standIn.queue({ firstTokenMs: 4000 });
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      if (document.querySelector('[data-testid=verdict]')) document.body.dataset.sawVerdict = 'yes';
+    }).observe(document.body, { childList: true, subtree: true }),
+  );
+  await button(page, 'Analyse chat').click();
+  await expect.poll(() => server.standIn.prompts.length).toBe(2);
+  expect(await page.evaluate(() => document.body.dataset.sawVerdict)).toBeUndefined();
+  await expect(page.getByTestId('verdict')).toBeVisible();
+});
+
 test('screenshots are read on the device and go through to a result', async ({ page, open }) => {
   const uploads: string[] = [];
   page.on(

@@ -17,7 +17,6 @@ interface Fixtures {
 /** Each worker has the real server and the stand-in; every test fails on a page error or a call to another origin. */
 export const test = base.extend<Fixtures, { server: TestServer }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const server = await startTestServer({ WEB_DIR });
       await use(server);

@@ -23,16 +23,16 @@ export function useStreamedEntry<Request, Part, Entry extends HistoryEntry>(
   const [parts, setParts] = useState<Part[]>([]);
 
   const aiCall = useAiCall({
-    call(request: Request, idempotencyKey) {
-      setParts([]);
-      return call(request, { idempotencyKey, onParts: setParts });
-    },
+    call: (request: Request, idempotencyKey) => call(request, { idempotencyKey, onParts: setParts }),
     async onResult(entry, request) {
       await history.add(entry);
       setEntryId(entry.id);
       onSaved?.(request);
     },
   });
+
+  // Cleared as a call ends, so that the next one never shows them, even for a frame.
+  if (aiCall.pending === undefined && parts.length > 0) setParts([]);
 
   return { ...aiCall, parts, entry: useHistoryEntry(entryId) as Entry | undefined };
 }
