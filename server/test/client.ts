@@ -7,7 +7,7 @@ export interface Answer {
 
 type Fields = Record<string, string>;
 
-/** Calls the API over HTTP. A string or form is sent as it is, any other body as JSON. */
+/** Calls the API over HTTP. A string is sent as it is, any other body as JSON. */
 export function apiClient(url: string, token?: string) {
   async function request(
     method: string,
@@ -15,16 +15,15 @@ export function apiClient(url: string, token?: string) {
     body?: unknown,
     headers: Fields = {},
   ): Promise<Answer> {
-    const isForm = body instanceof FormData;
     const response = await fetch(url + path, {
       method,
       redirect: 'manual',
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && !isForm && { 'content-type': 'application/json' }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: isForm || typeof body === 'string' ? body : JSON.stringify(body),
+      body: typeof body === 'string' ? body : JSON.stringify(body),
     });
     const text = await response.text();
     const isJson = response.headers.get('content-type')?.startsWith('application/json');
