@@ -1,6 +1,8 @@
 export const INTERESTED_IN = ['women', 'men', 'everyone'] as const;
 export const GOALS = ['casual', 'relationship', 'unsure'] as const;
 export const PLANS = ['weekly', 'monthly', 'yearly'] as const;
+/** The weekly plan starts with a free trial. */
+export const TRIAL_DAYS = 3;
 export const SPEAKERS = ['me', 'them'] as const;
 
 /** In the order that breaks a tie in likelihood. */
