@@ -1,10 +1,8 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { dumpTables, fillAccount, rowsOf, tablesHolding } from '../../../test/fullAccount.ts';
-import { startTestServer, type TestServer } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const server = await serverForFile();
 
 test('every table cascades from users, bar the short-lived ones that know no user', async () => {
   const loose = await rowsOf(

@@ -1,27 +1,21 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import fastify from 'fastify';
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { startAppleServer } from '../../../test/apple.ts';
 import { apiClient } from '../../../test/client.ts';
 import { fillAccount, tablesHolding } from '../../../test/fullAccount.ts';
-import { startTestServer, type TestServer } from '../../../test/harness.ts';
+import { startTestServer } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 import { appleRevocations } from '../../db/schema/auth.ts';
 import { deleteExpiredRows } from '../../db/sweep.ts';
 import { revokeQueuedTokens } from './apple.ts';
 
 const FAILED = { status: 401, body: { code: 'sign_in_failed' } };
 
-let apple: Awaited<ReturnType<typeof startAppleServer>>;
-let server: TestServer;
-beforeAll(async () => {
-  apple = await startAppleServer();
-  server = await startTestServer(apple.settings);
-});
-afterEach(() => {
-  apple.state.isDown = false;
-  server.clock.reset();
-});
-afterAll(() => Promise.all([server.close(), apple.close()]));
+const apple = await startAppleServer();
+const server = await serverForFile(apple.settings);
+afterEach(() => void (apple.state.isDown = false));
+afterAll(() => apple.close());
 
 /** What the app sends once Apple's sheet closes. */
 async function proofFor(sub: string, claims = {}, key?: any, header?: object) {

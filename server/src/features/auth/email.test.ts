@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { like } from 'drizzle-orm';
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { apiClient } from '../../../test/client.ts';
 import { dumpTables, tablesHolding } from '../../../test/fullAccount.ts';
-import { startTestServer, type TestServer } from '../../../test/harness.ts';
+import { startTestServer } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 import { rateCounters } from '../../db/schema/auth.ts';
 import { deleteExpiredRows } from '../../db/sweep.ts';
 
@@ -11,10 +12,7 @@ const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 const FAILED = { status: 401, body: { code: 'sign_in_failed' } };
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ SIGN_INS_PER_IP_PER_HOUR: '1000' })));
-afterEach(() => server.clock.reset());
-afterAll(() => server.close());
+const server = await serverForFile({ SIGN_INS_PER_IP_PER_HOUR: '1000' });
 
 const newAddress = () => `${randomUUID()}@example.com`;
 const start = (email: string, on = server, headers = {}) =>

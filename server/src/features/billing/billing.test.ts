@@ -1,11 +1,9 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from '../../../test/harness.ts';
+import { expect, test } from 'vitest';
+import { serverForFile } from '../../../test/suite.ts';
 import { grantPremium } from './grant.ts';
 import { findEntitlement } from './queries.ts';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const server = await serverForFile();
 
 const tierAt = async (userId: string, time: string) =>
   (await findEntitlement(server.db, userId, new Date(time))).tier;

@@ -1,11 +1,9 @@
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { lastPromptData } from '../../../test/ai.ts';
-import { startTestServer, type TestServer, type TestUser } from '../../../test/harness.ts';
+import type { TestUser } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterEach(() => server.standIn.reset());
-afterAll(() => server.close());
+const server = await serverForFile();
 
 const ask = (user: TestUser, text: string, headers = {}) => user.post('/coach/message', { text }, headers);
 const says = (fields: object) => ({

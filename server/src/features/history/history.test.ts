@@ -1,11 +1,9 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { addGeneration, OPTIONS } from '../../../test/fullAccount.ts';
-import { startTestServer, type TestServer } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 import { findMatchContext } from '../matches/queries.ts';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const server = await serverForFile();
 
 async function userWithEntry() {
   const user = await server.newUser();

@@ -1,11 +1,9 @@
 import { LIMITS } from '@reply-coach/core';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from '../../../test/harness.ts';
+import { expect, test } from 'vitest';
+import { serverForFile } from '../../../test/suite.ts';
 import { matches } from '../../db/schema/matches.ts';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const server = await serverForFile();
 
 test('a match can be added, edited and deleted', async () => {
   const user = await server.newUser();

@@ -1,14 +1,12 @@
 import { LIMITS } from '@reply-coach/core';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { tablesHolding } from '../../../test/fullAccount.ts';
-import { startTestServer, type TestServer } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 import { currentMemoryEpoch, learnFacts, newestFacts } from './queries.ts';
 import { hashFact } from './rules.ts';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const server = await serverForFile();
 
 async function learn(userId: string, ...facts: string[]) {
   const stored = await server.db.transaction((tx) => learnFacts(tx, userId, facts));

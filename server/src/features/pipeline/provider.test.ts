@@ -1,19 +1,15 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import type { BehaviourInput } from '../../../../stand-in/src/index.ts';
 import { generated, lastPromptData, postStreamed } from '../../../test/ai.ts';
-import { startTestServer, type TestServer, type TestUser } from '../../../test/harness.ts';
+import { startTestServer, type TestUser } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 
 const BODY = { input: 'haha you are trouble' };
 const { content: GOOD } = generated();
 
-let server: TestServer;
+const server = await serverForFile({ AI_DEADLINE_MS: '1500' });
 let user: TestUser;
-beforeAll(async () => void (server = await startTestServer({ AI_DEADLINE_MS: '1500' })));
-beforeEach(async () => {
-  server.standIn.reset();
-  user = await server.newUser();
-});
-afterAll(() => server.close());
+beforeEach(async () => void (user = await server.newUser()));
 
 describe('the request', () => {
   test('holds only what every compatible server accepts, with a strict schema', async () => {

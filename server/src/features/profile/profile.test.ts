@@ -1,9 +1,8 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { PROFILE, startTestServer, type TestServer } from '../../../test/harness.ts';
+import { expect, test } from 'vitest';
+import { PROFILE } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+const server = await serverForFile();
 
 test('there is no profile before onboarding', async () => {
   const user = await server.signIn();

@@ -3,21 +3,14 @@ import { request } from 'node:http';
 import { LIMITS } from '@reply-coach/core';
 import { MAX_ENCODED_PHOTO_LENGTH } from '@reply-coach/core/schemas';
 import sharp from 'sharp';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { tablesHolding } from '../../../test/fullAccount.ts';
-import { startTestServer, type TestServer, type TestUser } from '../../../test/harness.ts';
+import type { TestUser } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 
-let server: TestServer;
+const server = await serverForFile();
 let user: TestUser;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-beforeEach(async () => {
-  server.standIn.reset();
-  server.clock.reset();
-  user = await server.newUser({ premium: true });
-});
-afterAll(() => server.close());
+beforeEach(async () => void (user = await server.newUser({ premium: true })));
 
 const picture = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
