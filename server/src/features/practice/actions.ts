@@ -95,20 +95,11 @@ export function photoAction(
   };
 }
 
-/** A ghosted chat gets its summary and stays ghosted. One in which the user never wrote has nothing to sum up. */
-export function endAction(userId: string, chatId: string): Action<Said | null, PracticeChat> {
+export function summaryAction(userId: string, chatId: string): Action<Said, PracticeChat> {
   return {
     cost: 'nothing',
-    async prepare(workbench) {
-      const scene = await gatherScene(workbench, chatId);
-      const { summary, lastDelta } = scene.chat;
-      return summary !== null || lastDelta === null ? null : workbench.ask(summaryQuestion(scene));
-    },
-    async save(tx, said) {
-      const chat = await lockChat(tx, userId, chatId);
-      const status = chat.status === 'ghosted' ? 'ghosted' : 'ended';
-      return changeChat(tx, chatId, { status, ...(said && { summary: said.text, sample: said.sample }) });
-    },
+    prepare: async (workbench) => workbench.ask(summaryQuestion(await gatherScene(workbench, chatId))),
+    save: (tx, { text, sample }) => changeChat(tx, chatId, { summary: text, sample }),
     find: (db, id) => findChat(db, userId, id),
   };
 }

@@ -48,6 +48,19 @@ export async function changeChat(tx: Database, id: string, changes: Partial<Row>
   return toChat(firstOrNotFound(rows));
 }
 
+/** A chat that is over already, ghosted or ended, stays as it is. */
+export function endChat(
+  db: Database,
+  userId: string,
+  id: string,
+): Promise<{ chat: PracticeChat; wasActive: boolean }> {
+  return db.transaction(async (tx) => {
+    const chat = await lockChat(tx, userId, id);
+    const wasActive = chat.status === 'active';
+    return { chat: wasActive ? await changeChat(tx, id, { status: 'ended' }) : chat, wasActive };
+  });
+}
+
 export async function requireUnlocked(
   db: Database,
   profile: Profile,

@@ -1,11 +1,8 @@
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { lastPromptData } from '../../../test/ai.ts';
-import { startTestServer, type TestServer } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterEach(() => server.standIn.reset());
-afterAll(() => server.close());
+const server = await serverForFile();
 
 const judges = (delta: unknown, stance = 'engage') => ({
   content: JSON.stringify({ stance, delta, text: 'ok then' }),
@@ -136,6 +133,26 @@ test('a tip needs a message and costs a credit; the summary is free, even with n
   server.standIn.reset();
   expect((await end()).body.result.summary).toBe(result.summary);
   expect(server.standIn.prompts).toEqual([]);
+});
+
+test.each([
+  ['the model is down', { mode: 'http_error' }, 0, 'ai_unavailable'],
+  ['the model answers garbage', { mode: 'garbage' }, 0, 'ai_bad_answer'],
+  ["the day's free attempts are used up", {}, 50, 'rate_limited'],
+] as const)('a chat ends when %s, and can be summed up later', async (_, behaviour, unchargedUsed, code) => {
+  const { user, path, send, end } = await newChat();
+  await send('which dumplings are winning?');
+  await server.setUsage(user, { messagesUsed: 15, unchargedUsed });
+  server.standIn.behave(behaviour);
+
+  const ended = { status: 'ended', summary: null };
+  expect((await end()).body).toMatchObject({ result: ended, usage: { messagesUsed: 15 } });
+  expect((await user.get(path)).body).toMatchObject(ended);
+  expect((await end()).body.code).toBe(code);
+
+  server.standIn.reset();
+  await server.setUsage(user, { unchargedUsed: 0 });
+  expect((await end()).body.result).toMatchObject({ status: 'ended', summary: expect.any(String) });
 });
 
 test("a photo uses the month's quota, holds no user text, and goes with its chat", async () => {

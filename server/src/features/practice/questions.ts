@@ -80,6 +80,5 @@ export const tipQuestion = (scene: Scene): Question<Said> => adviceQuestion(TIP_
 
 export const summaryQuestion = (scene: Scene): Question<Said> => ({
   ...adviceQuestion(SUMMARY_TASK, scene, LONGEST_SUMMARY, { ghosted: scene.chat.status === 'ghosted' }),
-  // Otherwise a chat that the provider will not read could never be ended.
   whenRefused: refusal,
 });

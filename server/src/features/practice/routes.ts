@@ -8,15 +8,18 @@ import {
   practiceUpdateSchema,
   startPracticeSchema,
 } from '@reply-coach/core/schemas';
+import { ApiError } from '../../apiError.ts';
 import { deleteOwned } from '../../db/owned.ts';
 import { practiceChats } from '../../db/schema/practice.ts';
 import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
 import { actionRunner, actionSchema } from '../pipeline/index.ts';
 import { requireProfile } from '../profile/queries.ts';
-import { endAction, messageAction, photoAction, tipAction } from './actions.ts';
-import { findChat, listChats, startChat } from './chats.ts';
+import { readUsage } from '../usage/queries.ts';
+import { messageAction, photoAction, summaryAction, tipAction } from './actions.ts';
+import { endChat, findChat, listChats, startChat } from './chats.ts';
 import { listMessages } from './messages.ts';
 import { personasFor } from './personas.ts';
+import { lacksSummary } from './rules.ts';
 
 export const practiceRoutes: FeatureRoutes = (api, dependencies) => {
   const { db, now } = dependencies;
@@ -62,12 +65,25 @@ export const practiceRoutes: FeatureRoutes = (api, dependencies) => {
     {
       schema: {
         summary: 'End a practice chat and sum it up, for no credit',
+        description: 'The chat ends even if no summary can be written. Call again to ask for one.',
         params: idParams,
         body: endPracticeSchema,
         ...actionSchema(practiceChatSchema),
       },
     },
-    (request, reply) => run(request, reply, endAction(request.userId, request.params.id)),
+    async (request, reply) => {
+      const { userId, params } = request;
+      const { chat, wasActive } = await endChat(db, userId, params.id);
+      if (lacksSummary(chat)) {
+        try {
+          return await run(request, reply, summaryAction(userId, chat.id));
+        } catch (error) {
+          // Only a caller who came for the summary alone is told that it failed.
+          if (!wasActive || !(error instanceof ApiError)) throw error;
+        }
+      }
+      return reply.send({ result: chat, usage: await readUsage(db, userId, now()) });
+    },
   );
 
   api.delete(
