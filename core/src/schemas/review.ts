@@ -5,14 +5,6 @@ import { idSchema, optionalText, requiredText, timestampSchema } from './common.
 /** Twice what the busiest 1,024 px JPEG takes as base64. */
 export const MAX_ENCODED_PHOTO_LENGTH = 2 * 1024 * 1024;
 
-/** Looks at no more items than it takes to refuse the list, as this body has room for millions. */
-function shortList<Item>(item: z.ZodType<Item>, max: number): z.ZodType<Item[]> {
-  return z.preprocess(
-    (list) => (Array.isArray(list) ? list.slice(0, max + 1) : list),
-    z.array(item).max(max, `must have at most ${max} items`),
-  );
-}
-
 const promptSchema = z.object({ prompt: requiredText(LIMITS.prompt), answer: requiredText(LIMITS.answer) });
 export type ProfilePrompt = z.infer<typeof promptSchema>;
 
@@ -24,8 +16,8 @@ const photoSchema = z
 export const reviewRequestSchema = z
   .object({
     bio: optionalText(LIMITS.bio),
-    prompts: shortList(promptSchema, LIMITS.prompts).default([]),
-    photos: shortList(photoSchema, LIMITS.reviewPhotos).default([]),
+    prompts: z.array(promptSchema).max(LIMITS.prompts).default([]),
+    photos: z.array(photoSchema).max(LIMITS.reviewPhotos).default([]),
   })
   .refine(
     ({ bio, prompts, photos }) => bio !== '' || prompts.length + photos.length > 0,

@@ -1,4 +1,4 @@
-import type { Plan } from '@reply-coach/core';
+import { type Plan, TRIAL_DAYS } from '@reply-coach/core';
 import { entitlementSchema, testPurchaseSchema } from '@reply-coach/core/schemas';
 import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
@@ -6,7 +6,7 @@ import type { FeatureRoutes } from '../../http/feature.ts';
 import { endEntitlement, findEntitlement, saveEntitlement } from './queries.ts';
 
 const FIRST_PERIOD: Record<Plan, { inTrial: boolean; length: Duration }> = {
-  weekly: { inTrial: true, length: { days: 3 } },
+  weekly: { inTrial: true, length: { days: TRIAL_DAYS } },
   monthly: { inTrial: false, length: { months: 1 } },
   yearly: { inTrial: false, length: { years: 1 } },
 };
