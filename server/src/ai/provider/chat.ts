@@ -1,6 +1,6 @@
 import { createParser } from 'eventsource-parser';
 import { badAnswer, ModelFailure, outage } from '../failure.ts';
-import { type Endpoint, post, STAND_IN_MODEL } from './request.ts';
+import { type Endpoint, post, type Response, STAND_IN_MODEL } from './request.ts';
 
 export interface ChatEndpoint extends Endpoint {
   tokenLimitField: 'max_completion_tokens' | 'max_tokens';
@@ -58,7 +58,7 @@ function bodyOf(
   };
 }
 
-async function readEvents(body: ReadableStream<Uint8Array>, onData: (data: string) => void): Promise<void> {
+async function readEvents(body: AsyncIterable<Uint8Array>, onData: (data: string) => void): Promise<void> {
   const parser = createParser({ onEvent: ({ data }) => onData(data) });
   const decoder = new TextDecoder();
   for await (const bytes of body) parser.feed(decoder.decode(bytes, { stream: true }));
@@ -84,13 +84,13 @@ async function readCompletion(response: Response, listener: ChatListener): Promi
   };
 
   // Some servers ignore `stream` and answer in one piece.
-  if (response.body && response.headers.get('content-type')?.includes('text/event-stream')) {
+  if (response.headers['content-type']?.includes('text/event-stream')) {
     await readEvents(response.body, (data) => {
       if (data === '[DONE]') ending ??= 'stop';
       else take(JSON.parse(data) as Completion);
     });
   } else {
-    take((await response.json()) as Completion);
+    take((await response.body.json()) as Completion);
   }
 
   if (!ending) throw outage('the response ended without a finished answer');

@@ -19,7 +19,7 @@ const drawingSchema = z.object({
 export function drawImage(endpoint: Endpoint, prompt: string, signal: AbortSignal): Promise<Drawing> {
   const call = { path: '/images/generations', body: { prompt, size: '1024x1024' }, signal };
   return post(endpoint, call, async (response) => {
-    const { data: body } = drawingSchema.safeParse(await response.json());
+    const { data: body } = drawingSchema.safeParse(await response.body.json());
     if (!body) throw outage('the response holds no inline image');
     const [{ b64_json: base64 }] = body.data;
     if (base64.length > MAX_BASE64_LENGTH) throw badAnswer('The image was too large.');
