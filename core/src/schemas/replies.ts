@@ -42,5 +42,10 @@ export type Generation = z.infer<typeof generationSchema>;
 
 export type OptionPart = { type: 'option'; option: ReplyDraft };
 
+/** The first reply, ready to copy while the model still explains and rates it. Its `option` follows. */
+export type ReplyWording = Pick<ReplyOption, 'style' | 'text'>;
+
 export type GenerationPart =
-  ({ type: 'stance' } & Pick<Generation, 'stance' | 'note' | 'sample'>) | OptionPart;
+  | ({ type: 'stance' } & Pick<Generation, 'stance' | 'note' | 'sample'>)
+  | ({ type: 'wording' } & ReplyWording)
+  | OptionPart;

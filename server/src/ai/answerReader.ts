@@ -4,6 +4,12 @@ import { badAnswer } from './failure.ts';
 /** The model's JSON object, unchecked. While it streams, it holds only finished fields and list items. */
 export type Answer = Readonly<Record<string, unknown>>;
 
+export interface Progress {
+  soFar: Answer;
+  /** For each list, the finished fields of its first item, ahead of the item itself. */
+  firstItems: Answer;
+}
+
 const THINKING_END = '</think>';
 const OBJECT_OPENING = /^\s*(```\w*\s*)?\{/;
 
@@ -27,7 +33,8 @@ export class AnswerReader {
   #stopped = false;
   #grew = false;
   readonly #soFar = new Map<string, unknown>();
-  readonly #parser = new JSONParser({ paths: ['$.*', '$.*.*'] });
+  readonly #firstItems = new Map<string, unknown>();
+  readonly #parser = new JSONParser({ paths: ['$.*', '$.*.*', '$.*.0.*'] });
 
   constructor() {
     // What follows the object, or a fault in it, ends only the preview: `finish` has the last word.
@@ -35,20 +42,22 @@ export class AnswerReader {
     this.#parser.onValue = ({ key, value, parent, stack }) => {
       const list = stack[1]?.key;
       if (list === undefined) this.#soFar.set(String(key), value);
+      else if (stack.length > 2) this.#firstItems.set(String(list), { ...parent });
       else if (Array.isArray(parent)) this.#soFar.set(String(list), parent.slice(0, Number(key) + 1));
       else return;
       this.#grew = true;
     };
   }
 
-  /** Returns the answer so far whenever `text` finished a field or a list item. */
-  write(text: string): Answer | undefined {
+  /** Returns the progress whenever `text` finished a field or a list item. */
+  write(text: string): Progress | undefined {
     this.#text += text;
     this.#grew = false;
     if (this.#stopped) return undefined;
     if (this.#started) this.#parser.write(text);
     else if (text.includes('{')) this.#start();
-    return this.#grew ? Object.fromEntries(this.#soFar) : undefined;
+    if (!this.#grew) return undefined;
+    return { soFar: Object.fromEntries(this.#soFar), firstItems: Object.fromEntries(this.#firstItems) };
   }
 
   finish(): Answer {

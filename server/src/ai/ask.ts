@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { cleanText } from '@reply-coach/core';
-import { type Answer, AnswerReader } from './answerReader.ts';
+import { AnswerReader, type Progress } from './answerReader.ts';
 import { ModelFailure } from './failure.ts';
 import { createMasker } from './masking/index.ts';
 import { PartStream, type SendPart } from './partStream.ts';
@@ -51,7 +51,7 @@ export async function ask<Draft, Part>(
     restore: (text) => (typeof text === 'string' && masker.unmask(cleanText(text))) || null,
     sample: false,
   };
-  const preview = (soFar: Answer): void => parts?.show(question.preview?.(soFar, reading) ?? []);
+  const preview = (progress: Progress): void => parts?.show(question.preview?.(progress, reading) ?? []);
 
   async function attempt(previous?: ModelFailure): Promise<Draft> {
     const lastAnswerRejected = previous?.kind === 'bad_answer' ? previous.message : undefined;
@@ -68,8 +68,8 @@ export async function ask<Draft, Part>(
       await streamChat(endpoint, request, {
         onStandIn: () => (reading.sample = true),
         onText(text) {
-          const soFar = reader.write(text);
-          if (soFar) preview(soFar);
+          const progress = reader.write(text);
+          if (progress) preview(progress);
         },
         // Counts are running totals for the call, and some servers repeat them in every chunk.
         onTokens(callIn, callOut) {
@@ -78,7 +78,7 @@ export async function ask<Draft, Part>(
       });
       const answer = reader.finish();
       const draft = question.read(answer, reading);
-      preview(answer);
+      preview({ soFar: answer, firstItems: {} });
       return draft;
     } catch (error) {
       parts?.show([]);

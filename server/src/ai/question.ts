@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Answer } from './answerReader.ts';
+import type { Answer, Progress } from './answerReader.ts';
 import { MASK_RULE, type People } from './masking/index.ts';
 
 /** The constant half of a prompt, the same for every user so that providers can cache it. */
@@ -38,7 +38,7 @@ export interface Question<Draft, Part = never> {
   /** Checks and tidies the whole answer. Throwing `badAnswer` uses the one retry. */
   read(answer: Answer, reading: Reading): Draft;
   /** Every part that an unfinished answer already proves; the new ones are streamed. Never throws. */
-  preview?(soFar: Answer, reading: Reading): Part[];
+  preview?(progress: Progress, reading: Reading): Part[];
   /** What to show when the provider itself refuses. Without it, the action fails. */
   whenRefused?(reading: Reading): Draft;
 }

@@ -68,7 +68,7 @@ export function analyseQuestion(chat: Chat, context: ReplyContext): Question<Ana
     people: peopleIn(context, chat.names),
     data: { ...contextData(context), ...chatData(chat) },
 
-    preview(soFar, reading) {
+    preview({ soFar }, reading) {
       const findings = 'when' in soFar ? findingsIn(soFar, reading) : undefined;
       return findings ? partsOf(findings) : [];
     },

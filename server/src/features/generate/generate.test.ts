@@ -31,12 +31,28 @@ test('four replies, one a style, ranked with ties in style order, saved and char
   expect((await user.get('/history')).body.items).toEqual([result]);
 });
 
-test('the stream has the stance, each card, then the same result', async () => {
+test("the stream has the stance, the first reply's wording, each card, then the same result", async () => {
   const { headers, types, cards, last } = await postStreamed(user, '/generate', { input: 'hey' });
   expect(headers.get('content-type')).toContain('application/x-ndjson');
-  expect(types).toEqual(['stance', 'option', 'option', 'option', 'option', 'result']);
+  expect(types).toEqual(['stance', 'wording', 'option', 'option', 'option', 'option', 'result']);
   expect(cards).toEqual(last.result.options);
   expect((await user.get('/history')).body.items).toEqual([last.result]);
+});
+
+test('the first reply is sent, tidied, before the model has explained it', async () => {
+  const { content } = withFirst({ text: 'ok — go on', why: 'word '.repeat(200) });
+  server.standIn.behave({ content, mode: 'drop' });
+  const { lines } = await postStreamed(user, '/generate', { input: 'hey' });
+  expect(lines.slice(1, 3)).toEqual([
+    { type: 'wording', style: 'flirty', text: 'ok, go on' },
+    { type: 'reset' },
+  ]);
+});
+
+test('a wording is taken back if its reply turns out unsound', async () => {
+  server.standIn.behave(generated({ replies: [{ style: 'bold', text: 'no odds for me' }, ...REPLIES] }));
+  const { standing } = await postStreamed(user, '/generate', { input: 'hey' });
+  expect(standing.filter(({ type }) => type === 'wording')).toMatchObject([{ text: REPLIES[0]!.text }]);
 });
 
 test.each([

@@ -16,7 +16,7 @@ Judge by meaning, in any language. Take the first that fits.
 - "caution": the match asks for money, gift cards, codes or bank details, or steers toward an investment; or pushes past a boundary by insisting, guilt, insults or threats. The note names what they are doing, puts no blame on the user, and says that they can unmatch and report; for money, that it fits a known scam and to send nothing. All four replies decline plainly or end the chat, with no apology, flirting, question or "maybe later".
 - "respect_no": the match turns the user down, however softly, including wanting only friendship or not wanting to date. This holds even if the notes say that the user hopes to win them over. The note says so kindly. All four replies accept it and close with grace: no question, flirting, persuading or offer to wait. If the match asked not to be contacted or told the user to stop, give no replies, and the note says to send nothing.
 - "engage": everything else, which is nearly everything. Teasing, mock protest, joke debts, welcome flirting, talk about other people's children or about the past, troubles told with no request for money, a cancelled plan and an offered phone number are all ordinary. The note is null.
-A note is one or two short sentences to the user.
+A note is one or two short sentences to the user. Where replies follow, it is at most 18 words, as they wait behind it.
 
 # The four styles, one reply each
 - playful: light, a joke or a game built on what they said

@@ -8,7 +8,7 @@ import {
 } from '@reply-coach/core';
 import type { Answer } from '../../ai/answerReader.ts';
 import { badAnswer } from '../../ai/failure.ts';
-import { itemsOf, oneOf } from '../../ai/fields.ts';
+import { fieldsOf, itemsOf, oneOf } from '../../ai/fields.ts';
 import type { Question, Reading } from '../../ai/question.ts';
 import { type CheckedReplies, checkReplies, noteFor, readProse, requireAll } from '../replies/checks.ts';
 import { contextData, peopleIn, type ReplyContext } from '../replies/context.ts';
@@ -44,12 +44,16 @@ export function generateQuestion(
     people: peopleIn(context),
     data: { ...contextData(context), message, ...(alreadySuggested.length > 0 && { alreadySuggested }) },
 
-    preview(soFar, reading) {
+    preview({ soFar, firstItems }, reading) {
       const stance = oneOf(STANCES, soFar.stance);
       if (!stance || (stance !== 'engage' && !('note' in soFar))) return [];
       const { drafts } = repliesIn(soFar, stance, reading);
+      // The first reply is shown as soon as it is worded, so it is checked without waiting for its odds.
+      const worded = { replies: [{ ...fieldsOf(firstItems.replies), odds: 0 }] };
+      const [first] = 'replies' in soFar ? drafts : repliesIn(worded, stance, reading).drafts;
       return [
         { type: 'stance', ...headOf(soFar, stance, reading) },
+        ...(first ? [{ type: 'wording', style: first.style, text: first.text } as const] : []),
         ...drafts.map((option) => ({ type: 'option', option }) as const),
       ];
     },

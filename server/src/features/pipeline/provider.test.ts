@@ -53,7 +53,7 @@ describe.each([true, false])('when the provider streams: %s', (streams) => {
   ])('an answer with %s is read at the first call', async (_, content) => {
     server.standIn.behave({ content, streams });
     const { types } = await postStreamed(user, '/generate', BODY);
-    expect(types).toEqual(['stance', 'option', 'option', 'option', 'option', 'result']);
+    expect(types).toEqual(['stance', 'wording', 'option', 'option', 'option', 'option', 'result']);
     expect(server.standIn.prompts).toHaveLength(1);
   });
 
@@ -133,7 +133,9 @@ test('the second call is told what was wrong, and the pair costs one credit', as
 test('a retry resets the stream, and a second failure ends it with the error', async () => {
   server.standIn.queue({ mode: 'drop', tokensPerSecond: 2000 });
   const retried = await postStreamed(user, '/generate', BODY);
-  expect(retried.types.join(' ')).toMatch(/^stance( option)+ reset stance( option){4} result$/);
+  expect(retried.types.join(' ')).toMatch(
+    /^stance wording( option)+ reset stance wording( option){4} result$/,
+  );
 
   server.standIn.behave({ mode: 'error_in_200' });
   expect((await postStreamed(user, '/generate', BODY)).last).toMatchObject({
