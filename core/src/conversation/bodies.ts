@@ -17,7 +17,7 @@ const QUOTE_LINE = /^\[.*\]$|^>(?: |$)/;
 const QUOTATION = /^([^“„«"「]{0,40})[“„«"「](.+)[”“»"」]([^”“»"」]{0,40})$/s;
 /** A tapback shortens a long message, so only this much of it is compared. */
 const QUOTED_LENGTH = 16;
-/** This near the top, a tapback may quote a message from before the paste. */
+/** This near the top, a tapback may quote a message from before the paste. Phones print curly quotes. */
 const OPENING_BUBBLES = 2;
 
 /** Keeps what people wrote, without notices, reactions, quoted replies and markers. */
@@ -32,7 +32,8 @@ export function readBubbles(messages: readonly Message[]): Bubble[] {
   const openings = new Set<string>();
   return bubbles.filter(({ text }, index) => {
     const quoted = quotations[index];
-    const isTapback = quoted && (index < OPENING_BUBBLES || openings.has(openingOf(quoted)));
+    const mayQuoteEarlier = index < OPENING_BUBBLES && !text.includes('"');
+    const isTapback = quoted && (mayQuoteEarlier || openings.has(openingOf(quoted)));
     openings.add(openingOf(text));
     return !isTapback;
   });

@@ -23,6 +23,11 @@ describe('a name on its own line', () => {
       'Jo\nJo Lee\nhi\nEnter\nYou sent\nhey\nEnter\nJo\nJo Lee\nlol\nEnter',
       'turns | < hi | > hey | < lol',
     ],
+    [
+      'the name of the input field',
+      'Jo\nhi\nYou sent\nWrite to me soon\nJo\nok\nWrite to Jo Lee\nAa',
+      'turns | < hi | > Write to me soon | < ok',
+    ],
     ['a doubled name', 'Jo\nJo\nhi\nYou sent\nhey\nJo\nJo\nok', 'turns | < hi | > hey | < ok'],
     [
       'a profile on top',

@@ -1,11 +1,29 @@
 import { fold, tidy } from './lines.ts';
 import type { KnownNames } from './types.ts';
 import { DAY } from './wording/calendar.ts';
-import { APP, ASIDE, COACH_NOTE, NOT_A_NAME, PRONOUNS, SAYS, YOU_SENT } from './wording/labels.ts';
+import {
+  APP,
+  ASIDE,
+  COACH_NOTE,
+  NARRATED_PRONOUN,
+  NOT_A_NAME,
+  PRONOUNS,
+  SAYS,
+  YOU_SENT,
+} from './wording/labels.ts';
 
 export type Pronoun = keyof typeof PRONOUNS;
 
 const PRONOUN_KINDS = Object.keys(PRONOUNS) as Pronoun[];
+const NARRATED_LABELS: Record<string, string> = {
+  me: 'Me',
+  my: 'Me',
+  her: 'Her',
+  him: 'Him',
+  his: 'Him',
+  them: 'Them',
+  their: 'Them',
+};
 const MOST_NAME_WORDS = 4;
 const LONGEST_NAME = 40;
 
@@ -19,6 +37,8 @@ const WORD_CORE = /[\p{L}\p{N}](?:.*[\p{L}\p{N}\p{M}])?/u;
 export function cleanLabel(raw: string): string {
   const label = tidy(raw).replace(/\*|^[~@] ?/g, '');
   if (YOU_SENT.test(label.toLowerCase())) return 'You';
+  const narrated = NARRATED_PRONOUN.exec(label)?.slice(1).join('').toLowerCase();
+  if (narrated) return NARRATED_LABELS[narrated] ?? label;
   const speaker = label.replace(SAYS, '');
   return speaker !== label && /^i$/i.test(speaker) ? 'Me' : speaker;
 }

@@ -1,3 +1,4 @@
+import { groupBy } from './groups.ts';
 import { isSameName, pronounOf, speakerKey } from './labels.ts';
 import type { KnownNames } from './types.ts';
 import { PRONOUN_PAIRS } from './wording/labels.ts';
@@ -26,38 +27,27 @@ export function chooseSides(labels: readonly string[], names: KnownNames): Sides
 }
 
 function groupPeople(labels: readonly string[], { userName }: KnownNames): string[][] {
-  const people = new Map<string, string[]>();
-  for (const label of labels)
-    people.set(speakerKey(label), [...(people.get(speakerKey(label)) ?? []), label]);
+  const people = groupBy(labels, speakerKey);
+  const find = (test: (key: string) => boolean): string | undefined => [...people.keys()].find(test);
+  const isUser = (key: string): boolean => isSameName(key, userName);
+  const isHerOrHim = (key: string): boolean => key === 'her' || key === 'him';
 
-  const merge = (key: string | undefined, into: string | undefined): void => {
-    const [spellings, person] = [people.get(key ?? ''), people.get(into ?? '')];
-    if (!key || !spellings || !person) return;
+  // People who type a chat drift between labels. That is only assumed where it saves the chat from being a group.
+  const merge = (key = '', into = ''): void => {
+    const [spellings, person] = [people.get(key), people.get(into)];
+    if (people.size <= 2 || !spellings || !person) return;
     person.push(...spellings);
     people.delete(key);
   };
-  const find = (test: (key: string) => boolean): string | undefined => [...people.keys()].find(test);
 
-  // People who type a chat drift between labels. That is only assumed where it saves the chat from being a group.
-  const isUser = (key: string): boolean => isSameName(key, userName);
-  if (people.size > 2) merge(find(isUser), 'me');
-  if (people.size > 2 && people.has('me'))
-    merge(
-      'you',
-      find((key) => key !== 'me' && key !== 'you'),
-    );
-  if (people.size > 2)
-    merge(
-      'them',
-      find((key) => key === 'her' || key === 'him'),
-    );
-  if (people.size > 2) {
-    const pronoun = find((key) => key === 'her' || key === 'him' || key === 'them');
-    merge(
-      pronoun,
-      find((key) => !pronounOf(key) && !isUser(key)),
-    );
-  }
+  merge(find(isUser), 'me');
+  const match = find((key) => !pronounOf(key) && !isUser(key));
+  const matchInFull = find((key) => key !== match && isSameName(key, match));
+  const firstOther = find((key) => key !== 'me' && key !== 'you');
+  if (people.has('me')) merge('you', firstOther);
+  merge(matchInFull, match);
+  merge('them', find(isHerOrHim));
+  merge(find(isHerOrHim) ?? 'them', match);
   return [...people.values()];
 }
 

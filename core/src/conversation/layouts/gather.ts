@@ -71,14 +71,3 @@ export function gather(
   });
   return messages;
 }
-
-export function countBy<Item>(items: readonly Item[], keyOf: (item: Item) => string): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const key of items.map(keyOf)) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return counts;
-}
-
-/** The first to appear wins a tie. */
-export function commonest<Item>(items: readonly Item[], keyOf: (item: Item) => string): string | undefined {
-  return [...countBy(items, keyOf)].sort(([, a], [, b]) => b - a)[0]?.[0];
-}

@@ -1,3 +1,4 @@
+import { commonest, groupBy } from '../groups.ts';
 import {
   couldBeName,
   isCapitalised,
@@ -7,8 +8,9 @@ import {
   speakerKey,
 } from '../labels.ts';
 import type { Line } from '../lines.ts';
+import { asksSomething } from '../questions.ts';
 import type { KnownNames } from '../types.ts';
-import { commonest } from './gather.ts';
+import { LIST_OPENING, QUANTITY } from '../wording/labels.ts';
 import type { LabelLine } from './labelLine.ts';
 
 /** One label and every line that it opens. */
@@ -18,11 +20,8 @@ interface Candidate {
 }
 
 interface Use extends LabelLine {
+  /** The number of its line. */
   number: number;
-  /** The line above ends in a colon, as before a list. */
-  isListed: boolean;
-  /** The line below is set apart, as below a title. */
-  isSetApart: boolean;
 }
 
 /** Tells the labels that are people from "plot twist:" and "Doors:", and returns their keys. */
@@ -34,7 +33,7 @@ export function chooseSpeakers(
   const isKnown = knownSpeakers(names);
   const known: Candidate[] = [];
   const unknown: Candidate[] = [];
-  for (const candidate of groupByLabel(labelLines, lines)) {
+  for (const candidate of groupByLabel(labelLines)) {
     if (isKnown(candidate.label)) known.push(candidate);
     else if (couldBeName(candidate.label)) unknown.push(candidate);
   }
@@ -46,44 +45,53 @@ export function chooseSpeakers(
   );
   const isWrittenAlike = ({ uses }: Candidate): boolean => uses.some((use) => use.form === form);
   const sure = known.filter((candidate) => pronounOf(candidate.label) || isWrittenAlike(candidate));
+
+  const followsColon = ({ number }: Use): boolean =>
+    /[:：]$/.test(lines[number - 1]?.text ?? '') && !(number === 1 && !labelLines[0]?.text);
+  const weigh = ({ uses }: Candidate): number =>
+    uses.length === 1 && isListItem(uses[0], lines) ? 0 : uses.length;
   const likely = unknown
     .filter(isWrittenAlike)
-    .filter(({ label, uses }) => uses.length > 1 || (looksLikeName(label) && !uses[0].isListed))
-    .sort((a, b) => b.uses.length - a.uses.length);
+    .filter(({ label, uses }) => uses.length > 1 || (looksLikeName(label) && !followsColon(uses[0])))
+    .sort((a, b) => weigh(b) - weigh(a));
 
   const pair = [...sure, ...likely.splice(0, Math.max(0, 2 - sure.length))];
-  return new Set([...pair, ...findOthers(likely, pair)].map(({ label }) => speakerKey(label)));
+  return new Set([...pair, ...findOthers(likely, pair, lines)].map(({ label }) => speakerKey(label)));
 }
 
 /** Calling a chat a group refuses it, so a third label must look more like a person than the first two. */
-function findOthers(candidates: Candidate[], pair: Candidate[]): Candidate[] {
+function findOthers(candidates: Candidate[], pair: Candidate[], lines: readonly Line[]): Candidate[] {
   const start = Math.min(...pair.slice(0, 2).map(({ uses }) => uses[0].number));
-  const labelled = new Set([...pair, ...candidates].flatMap(({ uses }) => uses.map(({ number }) => number)));
   const isSettled = pair.every(({ uses }) => uses.length > 1);
   const arePronouns = pair.every(({ label }) => pronounOf(label));
   const areCapitalised = pair.every(({ label }) => isCapitalised(label));
+  const spoken = new Set(pair.flatMap(({ uses }) => uses.map(({ number }) => number)));
 
   return candidates.filter(({ label, uses: [use, again] }) => {
     if (!looksLikeName(label) || (areCapitalised && !isCapitalised(label))) return false;
     if (again) return true;
-    if (arePronouns || /^\d/.test(use.text)) return false;
-    if (use.number < start) return !isSettled && (use.form === 'alone' || !use.isSetApart);
-    return labelled.has(use.number - 1) === (use.form !== 'alone');
+    if (arePronouns || isListItem(use, lines)) return false;
+    // Above the chat, a label may be its title.
+    if (use.number < start) return !isSettled && (use.form === 'alone' || !lines[use.number + 1]?.gap);
+    // Inside a message of several lines it is part of that message; alone under a label it is the message.
+    const followsLabel = spoken.has(use.number - 1);
+    return use.form === 'alone' ? !followsLabel : followsLabel;
   });
 }
 
-function groupByLabel(labelLines: readonly (LabelLine | null)[], lines: readonly Line[]): Candidate[] {
-  const candidates = new Map<string, Candidate>();
-  labelLines.forEach((labelLine, number) => {
-    if (!labelLine) return;
-    const isBelowTitle = number === 1 && !labelLines[0]?.text;
-    const isListed = !isBelowTitle && /[:：]$/.test(lines[number - 1]?.text ?? '');
-    const { label, text, form } = labelLine;
-    const use = { label, text, form, number, isListed, isSetApart: Boolean(lines[number + 1]?.gap) };
-    const key = speakerKey(label);
-    const candidate = candidates.get(key);
-    if (candidate) candidate.uses.push(use);
-    else candidates.set(key, { label, uses: [use] });
-  });
-  return [...candidates.values()];
+/** "Eggs: two", or a label under "we need" or "Jo: Pizza: yes". Under a question it is someone's answer. */
+function isListItem({ number, text }: Use, lines: readonly Line[]): boolean {
+  const above = lines[number - 1]?.plain ?? '';
+  const isFirstAmount = QUANTITY.test(text.toLowerCase()) && !QUANTITY.test(above.replace(/^[^:]*: /, ''));
+  return (isFirstAmount || LIST_OPENING.test(above)) && !asksSomething(above);
+}
+
+function groupByLabel(labelLines: readonly (LabelLine | null)[]): Candidate[] {
+  const all = labelLines.flatMap((found, number) =>
+    found ? { label: found.label, text: found.text, form: found.form, number } : [],
+  );
+  return [...groupBy(all, ({ label }) => speakerKey(label)).values()].map((uses) => ({
+    label: uses[0].label,
+    uses,
+  }));
 }

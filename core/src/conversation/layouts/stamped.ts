@@ -1,10 +1,11 @@
 import { MEDIA_TURN } from '../../vocabulary.ts';
+import { commonest } from '../groups.ts';
 import { cleanLabel } from '../labels.ts';
 import { fold, type Line, trimVisible } from '../lines.ts';
 import { hasSeconds, readStamp, type Stamp } from '../stamps.ts';
 import { resolveTimes } from '../times.ts';
 import { GROUP_EVENT, MEDIA, NOTICE } from '../wording/notices.ts';
-import { commonest, gather, type Header, type Message, NOBODY } from './gather.ts';
+import { gather, type Header, type Message, NOBODY } from './gather.ts';
 import { isTitle } from './notes.ts';
 
 interface Prefix {

@@ -1,4 +1,4 @@
-import { exactly } from './patterns.ts';
+import { containing, exactly } from './patterns.ts';
 
 /** What a label can say about its speaker. `you` is the user in an app's own words, but the match beside `me`. */
 export const PRONOUNS = {
@@ -56,6 +56,21 @@ export const NOT_A_NAME = exactly(
   'lo+l|lmf?ao+|a?(?:ha|he|ja){2,}h?|omg|wtf|wo+w|o+h|a+h|aw+|ugh|hm+|wait|stop|nice|cool|good|great|perfect|fine|fair',
   'really|just|please|never|always|exactly|absolutely|obviously|definitely|done|wyd|hbu|wbu|idk|brb|image|photo|gif',
 );
+
+/** The end of a line that announces a list, or a message that is its first item. */
+export const LIST_OPENING = containing(
+  '\\b(?:need|bring|buy|list|order|menu|ingredients|options|picks|(?:rank|rat)ings?|top \\w+|the following)$',
+  '^[^:]{1,40}: [^\\s:]{1,20}: ',
+);
+
+export const QUANTITY = containing(
+  '^(?:\\d|x\\d|(?:two|three|four|five|six|seven|eight|nine|ten|twelve|half)\\b)',
+  '^(?:an?|one) (?:dozen|few|couple|cup|pint|bottle|bag|box|pack|can|tin|jar|loaf|bunch|kilo|pound|litre|liter)\\b',
+);
+
+/** A pronoun inside the user's own telling: "Me again", "Then her", "My reply", "Him, next day". */
+export const NARRATED_PRONOUN =
+  /^(?:(?:and|then|and then) (me|her|him|them)|(me|her|him|them)(?: again|,? (?:the )?next \w+|,? (?:\w+ ){0,3}later)|(my|her|his|their) (?:last )?(?:reply|response|answer|message|text))$/i;
 
 /** The words after a name that turn it into a label. */
 export const SAYS =

@@ -1,12 +1,15 @@
 import { containing, exactly } from './patterns.ts';
 
 const CALL = '(?:voice |video |audio |group |facetime )?(?:call|chat)';
+/** The name that opens a notice. "Sorry missed a call" is a message. */
+const SOMEONE =
+  '(?!(?:i|we|just|sorry|sry|oops|whoops|oh|ugh|lol|omg|nearly|almost|accidentally|only|also|and|but|so|who)\\b)\\S+(?: \\S+)?';
 
 /** What an app writes in place of a message, even under a speaker's name. */
 export const NOTICE = exactly(
   // Deleted
   'this message (?:was|has been) (?:deleted|unsent)|you deleted this message|message (?:deleted|unsent|unavailable)|null',
-  '(?!i )\\S+(?: \\S+)? (?:unsent|deleted) a (?:message|chat|snap)|waiting for this message.*',
+  `${SOMEONE} (?:unsent|deleted) a (?:message|chat|snap)|waiting for this message.*`,
   'se eliminó este mensaje|eliminaste este mensaje|este mensaje fue eliminado',
   '(?:es[st]a )?mensagem (?:foi )?(?:apagada|eliminada)|(?:você )?(?:apagou|eliminou) es[st]a mensagem',
   'ce message a été supprimé|vous avez supprimé ce message',
@@ -22,7 +25,7 @@ export const NOTICE = exactly(
   // Calls
   `(?:missed ${CALL}|(?:voice|video|audio) (?:call|chat) ended|call ended)(?:[.,] (?:tap|click) to call back)?`,
   '(?:voice|video) call[.,] (?:no answer|answered on other device|\\d+ (?:sec|min|hr)s?)',
-  `(?!i )\\S+(?: \\S+)? (?:missed|started) an? ${CALL}(?: from \\S+(?: \\S+)?)?(?: that lasted .*)?`,
+  `${SOMEONE} (?:missed|started) an? ${CALL}(?: from \\S+(?: \\S+)?)?(?: that lasted .*)?`,
   '(?:video)?llamada (?:de voz |de video )?perdida|(?:chamada|ligação) de (?:voz|vídeo) (?:perdida|não atendida)',
   'appel (?:vocal |vidéo )?manqué|verpasster (?:sprach|video)?anruf|(?:video)?chiamata (?:vocale )?persa',
   'gemiste? (?:spraak|video)(?:oproep|gesprek)|пропущенный (?:аудио|видео)?звонок|cevapsız \\S+ arama',
@@ -31,7 +34,7 @@ export const NOTICE = exactly(
     '(?:and|are|to|und|y|e|et|en|и) .*' +
     '(?:end-to-end|ende-zu-ende|extremo a extremo|ponta a ponta|bout en bout|сквозным).*',
   'your security code with .* changed.*|.* tap to (?:learn more|change)|you (?:un)?blocked this contact.*',
-  '\\S+(?: \\S+)? (?:is a contact|turned o(?:n|ff) disappearing messages.*)|disappearing messages were turned o(?:n|ff).*',
+  `${SOMEONE} (?:is a contact|turned o(?:n|ff) disappearing messages.*)|disappearing messages were turned o(?:n|ff).*`,
   'active (?:now|today|yesterday|\\d+ ?\\w+ ago)|liked a message|reacted \\S+ to your (?:message|story)',
 );
 
@@ -89,7 +92,7 @@ export const ASKS_THE_COACH = containing(
 
 /** Stems of the words around the quotation in a tapback that arrived as text. */
 export const TAPBACK = containing(
-  '^(?:\\S+ )?(?:loved|liked|disliked|laughed at|emphasi[sz]ed|questioned|reacted .+ to|removed an? .+ from)$',
+  '^(?!i |we )(?:\\S+ )?(?:loved|liked|disliked|laughed at|emphasi[sz]ed|questioned|reacted .+ to|removed an? .+ from)$',
   '^le (?:encant|gust)|^no le gust|^(?:se )?ri[oó]|enfatiz|^(?:amou|adorou|curtiu|gostou|riu)|a (?:aimé|adoré|ajouté|ri)|aime|adore',
   'gefällt|herz|gelacht|lachte|hervorgehoben|ha (?:aggiunto|messo)|vond|нрав|喜欢|赞了|いいね',
 );
