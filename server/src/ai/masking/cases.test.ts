@@ -104,6 +104,11 @@ describe('introduced names', () => {
     'mam na imię «Bożena»',
     'меня зовут «Ярослава», моя подруга «Злата» тоже',
     '我叫«陈静»，你呢',
+    'free on friday, «Hannah»? «Marcus», stop it',
+    'had the best time\n- «Ottoline»',
+    'sleep well,\n«Ishbel»',
+    'see you there! «Ellie» xx',
+    "I'm «Liz», or «Elizabeth» at work, and I grew up in Sofia",
   ])('%j', (marked) => check(marked));
 });
 
@@ -131,6 +136,8 @@ describe('contact details', () => {
     'im «kit.marlowe» on insta',
     "insta's «janedoe». its «janeydoodle» on tiktok",
     'add me on snap «kitm99»',
+    'ok fine, «kitmarlowe99»',
+    'my @ is «kit.marlowe»',
     'find me, «kit_marlowe»',
     'mein Insta ist «lenchen.unterwegs»',
     'cashapp is «$kitmarlowe»',
@@ -175,5 +182,8 @@ describe('ordinary chat', () => {
     "I'm Sixteen. I'm Underage. I'm Peruvian. Dr Pepper and Mr Brightside",
     'Job: nurse\nMovie: Dune\nStep 1: go\nMe: hi',
     'Berlin here we come',
+    'my top two:\n- Blur\n- Radiohead',
+    'Sofia, Bulgaria. I did Athens, Sofia and Belgrade',
+    'blink182 at seven30, gate B12',
   ])('%j', (text) => check(text));
 });

@@ -93,7 +93,7 @@ function isSpeltPhone(found: string): boolean {
 }
 
 const PLATFORM = anyOf(PLATFORMS);
-const HANDLE_AFTER_PLATFORM = raw`\b${PLATFORM}(?: (?:name|id|tag|handle|username))?(?<link> ?[:=→] ?|['’]?s | ${anyOf(IS)}:? |(?:[?,]| -)? (?:(?:it['’]?s|i['’]?m|at|as|@) )?)(?!${PLATFORM}\b)(?<secret>\$?${HANDLE})`;
+const HANDLE_AFTER_PLATFORM = raw`\b(?:${PLATFORM}|my @)(?: (?:name|id|tag|handle|username))?(?<link> ?[:=→] ?|['’]?s | ${anyOf(IS)}:? |(?:[?,]| -)? (?:(?:it['’]?s|i['’]?m|at|as|@) )?)(?!${PLATFORM}\b)(?<secret>\$?${HANDLE})`;
 const HANDLE_BEFORE_PLATFORM = raw`(?<![\w.\-])(?<claim>(?:it['’]?s|i['’]?m) )?(?<secret>\w[\w.\-]{2,38}) (?:on|en|no|sur|auf|su|op) ${PLATFORM}\b`;
 
 /** Letters joined by digits, dots or underscores, as no word or time is. */
@@ -119,7 +119,7 @@ function isHandleAfterPlatform(found: string, { groups, index, input, 0: whole }
 }
 
 const SPELT_HINT = new RegExp(raw`\b${DIGIT_WORD}[ ,-]{1,2}${DIGIT_WORD}\b`, 'i');
-const PLATFORM_HINT = new RegExp(raw`\b${PLATFORM}`, 'i');
+const PLATFORM_HINT = new RegExp(raw`\b${PLATFORM}|my @`, 'i');
 
 const DETECTORS: Detector[] = [
   {
@@ -153,6 +153,16 @@ const DETECTORS: Detector[] = [
     hint: /_|#\d{4}/,
     pattern: /(?<![\w.])(?:[a-z\d][a-z\d.]{0,30}_[\w.]{0,30}\w|[a-z][\w.]{1,30}#\d{4})/gi,
     accept: (found) => /[a-z]{2}/i.test(found),
+  },
+  // "kaylee22" needs no platform beside it: the question may be in another message.
+  {
+    kind: 'HANDLE',
+    hint: /[a-z]{4}\d\d/i,
+    pattern: /(?<![\w.])[a-z][a-z.]{2,28}[a-z]\d{2,4}\b(?![:.]\d)/gi,
+    accept: (found) => {
+      const letters = fold(found.replace(/\d+$/, ''));
+      return isGivenName(letters) || !looksEveryday(letters);
+    },
   },
   {
     kind: 'HANDLE',

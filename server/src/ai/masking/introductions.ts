@@ -1,7 +1,11 @@
 import { explainsCapital, isGivenName, isNeverName, looksEveryday } from './lexicon.ts';
 import { cueEndingAt, endsClause, isName, surnameAfter } from './nameRules.ts';
-import { AND, ARTICLES, GERMAN, NAME_QUESTION, TITLES, type Cue } from './wording/cues.ts';
+import { AND, ARTICLES, GERMAN, KISSES, NAME_QUESTION, PLACING, TITLES, type Cue } from './wording/cues.ts';
+import { GIVEN_NAMES } from './wording/givenNames.ts';
 import { isTitleCase, runsOn, type Word } from './words.ts';
+
+/** A signature has a line of its own, after a dash or under "Best,". */
+const SIGNATURE_GAP = /(?:,\n|\n[-–—~] ?)$/;
 
 /** Where a name would stand after the cue that ends at `at`, and how much that cue still promises there. */
 function candidateAfter(words: readonly Word[], at: number, cue: Cue): [number, Cue] | undefined {
@@ -50,6 +54,37 @@ function precedesCue(words: readonly Word[], at: number): boolean {
   return isGivenName(word.key) || (isTitleCase(word) && !explainsCapital(word.key));
 }
 
+/** A name set off from the sentence, as when someone is spoken to or signs: "you free, Priya?", "Love, Nat x". */
+function standsApart(words: readonly Word[], at: number): boolean {
+  const [previous, word, next] = [words[at - 1], words[at], words[at + 1]];
+  if (!word || !isTitleCase(word)) return false;
+  const opens = !runsOn(word) || KISSES.has(previous?.key ?? '');
+  const ends = !runsOn(next) || KISSES.has(next?.key ?? '');
+  // "Sofia, Bulgaria" and "Rome, Sofia" are places.
+  const isListed = (next?.gap === ', ' && isTitleCase(next)) || (word.gap === ', ' && isPlaceLike(previous));
+  if (!opens || !ends || isListed) return false;
+  if (GIVEN_NAMES.has(word.key)) return true;
+
+  const signs = !next && SIGNATURE_GAP.test(word.gap) && !explainsCapital(word.key);
+  return signs && words.filter(({ gap }) => SIGNATURE_GAP.test(gap)).length === 1;
+}
+
+function isPlaceLike(word: Word | undefined): boolean {
+  return word !== undefined && isTitleCase(word) && !explainsCapital(word.key);
+}
+
+/** "call me Bex, only my mum says Rebecca": a given name later in the sentence is another form of the name. */
+function otherFormsAfter(words: readonly Word[], at: number): Word[] {
+  const following = words.slice(at + 1, at + 9);
+  const end = following.findIndex(({ gap }) => /[.!?\n]/.test(gap));
+  return following.slice(0, end < 0 ? undefined : end).filter((word, offset) => {
+    const next = words[at + offset + 2];
+    const hasSurname = next !== undefined && runsOn(next) && isTitleCase(next);
+    const isPlace = PLACING.has(words[at + offset]?.key ?? '');
+    return GIVEN_NAMES.has(word.key) && isTitleCase(word) && !hasSurname && !isPlace;
+  });
+}
+
 /** Words that the text presents as someone's name: "im Keziah", "my roommate Anjali", "Noor here". */
 export function findIntroducedNames(text: string, words: readonly Word[]): Word[] {
   const inGerman = words.some((word) => GERMAN.has(word.key));
@@ -58,13 +93,15 @@ export function findIntroducedNames(text: string, words: readonly Word[]): Word[
   const consider = (at: number, cue: Cue): boolean => {
     const word = words[at];
     if (!word || !isName(words, at, cue, inGerman)) return false;
-    names.push(word, ...surnameAfter(words, at, cue === 'naming' || cue === 'self'));
+    const isIntroduction = cue === 'naming' || cue === 'self';
+    names.push(word, ...surnameAfter(words, at, isIntroduction));
+    if (isIntroduction) names.push(...otherFormsAfter(words, at));
     return true;
   };
 
   words.forEach((word, at) => {
     const next = words[at + 1];
-    if (precedesCue(words, at)) names.push(word);
+    if (precedesCue(words, at) || standsApart(words, at)) names.push(word);
 
     const cue = cueEndingAt(words, at);
     if (!cue) return;

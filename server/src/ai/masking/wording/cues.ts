@@ -65,6 +65,11 @@ export const CLAUSE_STARTS = wordSet(`
   btw and but by from lol haha nice whats what you u wbu hbu not though tho actually i im y e et und en
 `);
 
+/** Stand beside a signature. */
+export const KISSES = wordSet('x xx xxx xo xoxo');
+/** After these a given name is a place: "from Sofia". */
+export const PLACING = wordSet('in from to at near de da en aus');
+
 export const AND = wordSet('and y e et und');
 export const POSSESSIVES = wordSet('my his her our their your ur');
 /** Portuguese puts one in front of a name. */

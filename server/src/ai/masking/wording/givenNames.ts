@@ -6,7 +6,6 @@ export const HELPING_VERB_NAMES = wordSet('will may can hope');
 /** Names that are also verbs: "i will", "mark it". */
 export const VERB_NAMES = wordSet(`
   will may hope mark bill chase grant drew rob sue pat wade skip dash cash chuck can
-
 `);
 
 export const CALENDAR_NAMES = wordSet('april may june august summer autumn winter');
@@ -21,8 +20,8 @@ export const WORD_NAMES = wordSet(`
 `);
 
 /**
- * Common given names. They are never hidden for being here: after "im" or "je suis" they settle that a
- * word is a name when no capital letter does.
+ * Common given names. They are never hidden for being here alone: after "im" or "je suis", or set off by
+ * commas, they settle that a word is a name.
  */
 export const GIVEN_NAMES = wordSet(`
   alfred jared khaled mohamed mohammad cillian damian dorian gillian killian kilian lillian maximilian vivian
