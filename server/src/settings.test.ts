@@ -17,7 +17,13 @@ test('blank settings take their defaults, and addresses lose a trailing slash', 
 });
 
 test.each([
-  [{ PORT: 'eighty' }, 'PORT is invalid'],
+  [{ PORT: 'eighty' }, 'PORT is invalid: must be a whole number from 0 to 65535'],
+  [{ PORT: '70000' }, 'PORT is invalid: must be a whole number from 0 to 65535'],
+  [{ AI_DEADLINE_MS: '2.5' }, 'AI_DEADLINE_MS is invalid: must be a whole number'],
+  [{ LOG_LEVEL: 'debug' }, 'LOG_LEVEL is invalid: must be one of info, warn, error, silent'],
+  [{ AI_JSON_SCHEMA: 'maybe' }, 'AI_JSON_SCHEMA is invalid: must be true or false'],
+  [{ AI_BASE_URL: 'https://models.example/v1/chat/completions' }, 'must stop before /chat/completions'],
+  [{ DATABASE_URL: 'postgres://coach:pa#ss@localhost/coach' }, 'password percent-encoded'],
   [{ PUBLIC_URL: 'coach.example' }, 'PUBLIC_URL is invalid'],
   [{ PUBLIC_URL: 'https://example.com/coach' }, 'PUBLIC_URL is invalid: must have no path'],
   [{ AI_EXTRA_BODY: '{store' }, 'AI_EXTRA_BODY is invalid: must be a JSON object'],

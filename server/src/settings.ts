@@ -6,9 +6,23 @@ export type Environment = Record<string, string | undefined>;
 /** A mistake in how the program was set up or started. Its message is all that the operator needs. */
 export class SetupError extends Error {}
 
+const ENCODED = ', with any # / or ? in the password percent-encoded';
+
 const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
   .overwrite((address) => address.replace(/\/+$/, ''));
+
+const addressBefore = (path: string) =>
+  webAddress.refine((address) => !address.endsWith(path), `must stop before ${path}`);
+
+const wholeNumber = (min: number, max: number) =>
+  z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
+
+const oneOf = <const Word extends string>(...words: Word[]) =>
+  z.enum(words, `must be one of ${words.join(', ')}`);
+
+/** The longest that a timer can wait is about 24 days. */
+const milliseconds = wholeNumber(1, 2_000_000_000);
 
 const jsonObject = z
   .string()
@@ -41,34 +55,38 @@ const signingKey = z
   }, 'must be the text of the .p8 file');
 
 export const databaseSettingsSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: `must be a postgres:// address${ENCODED}` })
+    .optional(),
   DATA_DIR: z.string().default('.data'),
 });
 
 export const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: wholeNumber(0, 65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress.regex(/^[^/]*(\/\/[^/?#]+)?$/, 'must have no path').optional(),
   TRUST_PROXY: proxyList.optional(),
   WEB_DIR: z.string().optional(),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
+  LOG_LEVEL: oneOf('info', 'warn', 'error', 'silent').default('info'),
 
   ...databaseSettingsSchema.shape,
 
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: `must be an smtp:// or smtps:// address${ENCODED}` })
+    .optional(),
   MAIL_FROM: z.string().optional(),
-  SIGN_INS_PER_IP_PER_HOUR: z.coerce.number().int().positive().default(60),
+  SIGN_INS_PER_IP_PER_HOUR: wholeNumber(1, 2_000_000_000).default(60),
 
-  AI_BASE_URL: webAddress,
+  AI_BASE_URL: addressBefore('/chat/completions'),
   AI_API_KEY: z.string().optional(),
   AI_MODEL: z.string(),
-  AI_LIMIT_FIELD: z.enum(['max_completion_tokens', 'max_tokens']).default('max_completion_tokens'),
-  AI_JSON_SCHEMA: z.stringbool().default(true),
+  AI_LIMIT_FIELD: oneOf('max_completion_tokens', 'max_tokens').default('max_completion_tokens'),
+  AI_JSON_SCHEMA: z.stringbool('must be true or false').default(true),
   AI_EXTRA_BODY: jsonObject.default({}),
-  AI_DEADLINE_MS: z.coerce.number().int().positive().default(25_000),
-  AI_LONG_DEADLINE_MS: z.coerce.number().int().positive().default(120_000),
+  AI_DEADLINE_MS: milliseconds.default(25_000),
+  AI_LONG_DEADLINE_MS: milliseconds.default(120_000),
 
-  IMAGE_BASE_URL: webAddress.optional(),
+  IMAGE_BASE_URL: addressBefore('/images/generations').optional(),
   IMAGE_API_KEY: z.string().optional(),
   IMAGE_MODEL: z.string().optional(),
   IMAGE_EXTRA_BODY: jsonObject.default({}),

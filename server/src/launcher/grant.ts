@@ -1,7 +1,6 @@
-import { openDatabase } from '../db/database.ts';
 import { grantPremium } from '../features/billing/grant.ts';
 import { databaseSettingsSchema, SetupError, withoutBlanks } from '../settings.ts';
-import { runCommand } from './command.ts';
+import { openOrExplain, runCommand } from './command.ts';
 
 await runCommand(async () => {
   const [account, days = ''] = process.argv.slice(2);
@@ -11,7 +10,7 @@ await runCommand(async () => {
   const { data: settings } = databaseSettingsSchema.safeParse(withoutBlanks(process.env));
   if (!settings) throw new SetupError('DATABASE_URL must be a postgres:// address.');
 
-  const { db, close } = await openDatabase(settings);
+  const { db, close } = await openOrExplain(settings);
   const expiresAt = await grantPremium(db, account, Number(days), new Date()).finally(close);
   console.log(`Premium for ${account} ends ${expiresAt.toISOString()}`);
 });

@@ -1,5 +1,8 @@
 #!/usr/bin/env node
-import { runCommand } from './command.ts';
+import { refuseArguments, runCommand } from './command.ts';
 import { startLocalMode } from './localMode.ts';
 
-await runCommand(() => startLocalMode(process.env));
+await runCommand(async () => {
+  refuseArguments();
+  await startLocalMode(process.env);
+});
