@@ -28,6 +28,11 @@ describe('a name on its own line', () => {
       'Jo\nhi\nYou sent\nWrite to me soon\nJo\nok\nWrite to Jo Lee\nAa',
       'turns | < hi | > Write to me soon | < ok',
     ],
+    [
+      'a profile card',
+      "Jo Lee\nYou're friends on Facebook\nWorks at the zoo\n14/03/2026, 19:05\nJo\nhi\nYou sent\nhey",
+      'turns | < hi | > hey',
+    ],
     ['a doubled name', 'Jo\nJo\nhi\nYou sent\nhey\nJo\nJo\nok', 'turns | < hi | > hey | < ok'],
     [
       'a profile on top',
@@ -147,6 +152,8 @@ describe('dating apps', () => {
       'Sat, Mar 14 at 7:05 PM\nYou liked their photo\nYou: hi\nJo: hey\nJo liked your message\nYour turn',
       'turns | > hi | < hey',
     ],
+    ['a name and an age on top', 'Jo, 31\nhi there\nhey you', 'unlabelled | hi there | hey you'],
+    ['a bullet before each line', '• hi there\n• hey you', 'unlabelled | hi there | hey you'],
     ['only a banner', 'You matched with Jo on 3/14/2026\nType a message', 'only_notices'],
     ['only dates and receipts', 'Today 7:05 PM\nDelivered', 'only_notices'],
   ])('%s', check);

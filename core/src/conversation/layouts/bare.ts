@@ -11,6 +11,7 @@ import { isTitle } from './notes.ts';
 
 /** Plans are made for the quarter hour. */
 const PLAN_MINUTES = 15;
+const BULLET = /^[-–—•*>]\s/;
 const APP_SPELLING = /^(?:T(?:oday|ODAY)|Y(?:esterday|ESTERDAY))|\s[AP]M$/;
 
 /** Reads a paste that names nobody: each line is a message. */
@@ -29,7 +30,13 @@ export function readBare(lines: readonly Line[], { matchAlias }: KnownNames): Me
   const isHeading = (line: Line): boolean =>
     isTitle(line) || (looksLikeName(line.text) && isSameName(line.text, matchAlias));
   const start = written.findIndex((line) => !isHeading(line));
-  return written.slice(Math.max(start, 0)).map((line) => ({ label: '', lines: [line.text], source: line }));
+  const said = written.slice(Math.max(start, 0));
+  const isBulleted = said.length > 1 && said.every(({ text }) => BULLET.test(text));
+  return said.map((line) => ({
+    label: '',
+    lines: [isBulleted ? line.text.replace(BULLET, '') : line.text],
+    source: line,
+  }));
 }
 
 /** "Saturday" or "7:30" may divide the chat, or may be someone's answer. */

@@ -1,6 +1,7 @@
 import { cleanLabel } from '../labels.ts';
 import { trimVisible } from '../lines.ts';
 import { readStamp } from '../stamps.ts';
+import { SAYS } from '../wording/labels.ts';
 import type { Header } from './gather.ts';
 import { readStampPrefix } from './stamped.ts';
 
@@ -11,8 +12,10 @@ export interface LabelLine extends Header {
 }
 
 const BULLET = /^(?:[-•>#]{1,3}\s{0,3}|\*\s|\d{1,3}[.)]\s)?(?:\*{1,2}|__|_(?=\w+:_))?/;
-const ASIDE = String.raw`(?:\s?[([]([^)\]]{1,40})[)\]]|,?\s(\d\d?:\d\d(?:\s?[ap]m)?))?`;
+const ASIDE = String.raw`(?:\s?[([]([^)\]]{1,40})[)\]]|,?\s(?:at\s)?\d\d?(?::\d\d(?:\s?[ap]m)?|\s?[ap]m))?`;
 const BOLD_END = String.raw`(?:\*{1,2}|__)?`;
+
+const TOLD = /^(\S{1,20} \w{4,9}),? (["“].+["”])$/;
 
 const FORMS = {
   // Not the colon of a time, a link or a smiley.
@@ -21,11 +24,17 @@ const FORMS = {
     'i',
   ),
   dash: new RegExp(
-    String.raw`^([^:：]{1,40}?)${ASIDE}${BOLD_END}(?:\s{0,3}(?:[–—→]|[-=]?>|(?:--?|[=;])(?=\s|$))|\s-|\t)`,
+    String.raw`^([^:：]{1,40}?)${ASIDE}${BOLD_END}(?:\s{0,3}(?:[–—→]|[-=]?>|(?:--?|[=;]|(?<=^\w+)\))(?=\s|$))|\s-|\t)`,
     'i',
   ),
   brackets: /^[[<(【]([^\]>)】]{1,40})[\]>)】]:?/,
 };
+
+/** A line of a chat that is told as a story: `He said "maybe"`. */
+export function readToldLine(line: string): LabelLine | null {
+  const [, telling = '', text = ''] = TOLD.exec(line) ?? [];
+  return SAYS.test(telling) ? { label: cleanLabel(telling), text, form: 'colon' } : null;
+}
 
 export function readLabelLine(line: string): LabelLine | null {
   const prefix = readStampPrefix(line);

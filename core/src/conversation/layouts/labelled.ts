@@ -5,7 +5,7 @@ import { hasYear } from '../stamps.ts';
 import type { KnownNames } from '../types.ts';
 import { MEDIA } from '../wording/notices.ts';
 import { gather, type Message, NOBODY } from './gather.ts';
-import { type LabelLine, readLabelLine } from './labelLine.ts';
+import { type LabelLine, readLabelLine, readToldLine } from './labelLine.ts';
 import { isNoteToCoach, isTitle } from './notes.ts';
 import { chooseSpeakers } from './speakers.ts';
 
@@ -44,9 +44,14 @@ export function readLabelled(lines: readonly Line[], names: KnownNames): Message
 }
 
 function findHeaders(lines: readonly Line[], names: KnownNames): Headers {
-  const labelLines = lines.map(({ text }) => readLabelLine(text));
+  // Anyone may write `he said "no"` in a message, so that is a label only where every line is told so.
+  const isTold = lines.length > 1 && lines.every(({ text }) => readToldLine(text));
+  const labelLines = lines.map(({ text }) => (isTold ? readToldLine(text) : readLabelLine(text)));
   const speakers = chooseSpeakers(labelLines, lines, names);
-  const spoken = labelLines.map((found) => (found && speakers.has(speakerKey(found.label)) ? found : null));
+  const spoken = labelLines.map((found) => {
+    const label = found && speakers.get(found.label);
+    return label ? { ...found, label } : null;
+  });
   if (!standAlone(spoken.flatMap((found) => found ?? []))) return spoken;
   // Under a label that stands alone comes its message, even one that starts "me: ".
   return spoken.map((found, index) => (found?.text && spoken[index - 1]?.form === 'alone' ? null : found));

@@ -1,20 +1,21 @@
 import { MEDIA_TURN } from '../../vocabulary.ts';
 import { cleanLabel, couldBeName, isCapitalised, knownSpeakers, pronounOf, speakerKey } from '../labels.ts';
 import type { Line } from '../lines.ts';
-import { isScreenText } from '../screenText.ts';
+import { isScreenText, readDateLine } from '../screenText.ts';
 import type { KnownNames } from '../types.ts';
 import { QUOTE_HEAD, REPLIED, YOU_SENT } from '../wording/labels.ts';
-import { SENT_MEDIA } from '../wording/notices.ts';
+import { PROFILE_CARD, SENT_MEDIA } from '../wording/notices.ts';
 import { gather, type Header, type Message } from './gather.ts';
 import { choosePeople, type Row } from './people.ts';
 
 const LONGEST_NAME_LINE = 90;
+const MOST_PROFILE_LINES = 8;
 const ENGLISH_PRONOUN = /^(?:me|you|her|him|them)$/i;
 const EMOJI_OR_COUNT = /^(?:\p{Extended_Pictographic}[^\p{L}\p{N}]{0,8})?\d?$/u;
 
 /** Reads Messenger, Instagram and Snapchat: a bare name on one line, then what that person wrote. */
 export function readNameLines(pasted: readonly Line[], names: KnownNames): Message[] {
-  const lines = withoutQuotes(pasted);
+  const lines = withoutQuotes(withoutProfile(pasted));
   const isKnown = knownSpeakers(names);
   const hasCapitals = lines.some(({ text }) => /^(?:M[Ee]|You sent)$/.test(text));
   const rows = lines.map((line) => readRow(line, isKnown, hasCapitals));
@@ -75,6 +76,17 @@ function isOneSided(messages: Message[], headers: readonly (Header | null)[], ro
   if (!rows.slice(0, start).every(({ isScreen }) => isScreen)) return false;
   if (pronounOf(label)) return count > 1 || (/^(?:me|you)$/i.test(label) && isCapitalised(label));
   return count > 1 && count >= messages.length && (Boolean(rows[start]?.isSure) || /^\p{Lu}/u.test(label));
+}
+
+/** Takes out the match's home town and job, which stand above the chat's first date. */
+function withoutProfile(lines: readonly Line[]): readonly Line[] {
+  const top = lines.slice(0, MOST_PROFILE_LINES);
+  const card = top.findIndex(({ plain }) => PROFILE_CARD.test(plain));
+  if (card < 0) return lines;
+  const start = top.findIndex(
+    (line, index) => index > card && (readDateLine(line) ?? YOU_SENT.test(line.plain)),
+  );
+  return lines.slice(Math.max(start, card + 1));
 }
 
 /** Takes out the earlier message that is shown above a reply to it. */

@@ -1,6 +1,6 @@
 import type { Line } from '../lines.ts';
 import { ASIDE, COACH_NOTE } from '../wording/labels.ts';
-import { ASKS_THE_COACH, TITLE } from '../wording/notices.ts';
+import { TITLE, TO_THE_COACH } from '../wording/notices.ts';
 
 /** A heading or an introduction that the user put above the chat. */
 export function isTitle(line: Line): boolean {
@@ -11,8 +11,8 @@ export function isTitle(line: Line): boolean {
 export function isNoteToCoach(line: Line, isLast: boolean): boolean {
   const head = headOf(line);
   if (COACH_NOTE.test(head)) return true;
-  if (!ASIDE.test(head)) return line.gap > 0 && ASKS_THE_COACH.test(line.plain);
-  return line.gap > 0 || (isLast && (head === 'note' || ASKS_THE_COACH.test(line.plain)));
+  if (!ASIDE.test(head)) return line.gap > 0 && TO_THE_COACH.test(line.plain);
+  return line.gap > 0 || (isLast && (head === 'note' || TO_THE_COACH.test(line.plain)));
 }
 
 function headOf({ plain }: Line): string {

@@ -1,3 +1,4 @@
+import { distance } from 'fastest-levenshtein';
 import { commonest, groupBy } from '../groups.ts';
 import {
   couldBeName,
@@ -24,12 +25,12 @@ interface Use extends LabelLine {
   number: number;
 }
 
-/** Tells the labels that are people from "plot twist:" and "Doors:", and returns their keys. */
+/** Tells the labels that are people from "plot twist:" and "Doors:", and maps each to its right spelling. */
 export function chooseSpeakers(
   labelLines: readonly (LabelLine | null)[],
   lines: readonly Line[],
   names: KnownNames,
-): Set<string> {
+): Map<string, string> {
   const isKnown = knownSpeakers(names);
   const known: Candidate[] = [];
   const unknown: Candidate[] = [];
@@ -56,7 +57,20 @@ export function chooseSpeakers(
     .sort((a, b) => weigh(b) - weigh(a));
 
   const pair = [...sure, ...likely.splice(0, Math.max(0, 2 - sure.length))];
-  return new Set([...pair, ...findOthers(likely, pair, lines)].map(({ label }) => speakerKey(label)));
+  const spellings = new Map<string, string>();
+  for (const { uses } of [...pair, ...findOthers(likely, pair, lines)])
+    for (const { label } of uses) spellings.set(label, label);
+  for (const candidate of likely) {
+    const meant = pair.find((speaker) => isTypo(candidate, speaker));
+    if (meant) spellings.set(candidate.label, meant.label);
+  }
+  return spellings;
+}
+
+/** One "Hee" among many "Her". */
+function isTypo({ label, uses }: Candidate, speaker: Candidate): boolean {
+  const isClose = label[0] === speaker.label[0] && distance(label, speaker.label) === 1;
+  return uses.length === 1 && speaker.uses.length > 1 && speaker.label.length > 2 && isClose;
 }
 
 /** Calling a chat a group refuses it, so a third label must look more like a person than the first two. */

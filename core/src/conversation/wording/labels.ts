@@ -57,9 +57,10 @@ export const NOT_A_NAME = exactly(
   'really|just|please|never|always|exactly|absolutely|obviously|definitely|done|wyd|hbu|wbu|idk|brb|image|photo|gif',
 );
 
-/** The end of a line that announces a list, or a message that is its first item. */
+/** The end of a line that announces a list or a retelling, or a message that is a list's first item. */
 export const LIST_OPENING = containing(
   '\\b(?:need|bring|buy|list|order|menu|ingredients|options|picks|(?:rank|rat)ings?|top \\w+|the following)$',
+  '\\b(?:s?he|they) (?:goes|go|said|says|was like|were like)$',
   '^[^:]{1,40}: [^\\s:]{1,20}: ',
 );
 

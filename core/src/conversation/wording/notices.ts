@@ -56,6 +56,11 @@ export const MATCH_BANNER = exactly(
   '(?:hiciste match|tienes un match|você deu match|deu match|(?:vous avez|tu as) matché|du ha(?:tte)?st.* match|je hebt een match)(?:.*\\d| (?:mit|con|com|avec|met) \\S+)',
 );
 
+/** Opens the facts that Messenger lists under a name, above the chat. */
+export const PROFILE_CARD = exactly(
+  "you(?:'re| are) (?:not )?(?:friends|connected) on (?:facebook|messenger)",
+);
+
 /** Buttons, hints and dividers that are copied along with a chat. */
 export const SCREEN_WORDING = exactly(
   '(?:type|send|write) an? (?:message|chat) ?|(?:type|write) (?:your message|something)|aa|enter|send|gif|message(?:\\.{3}|…| @.+)',
@@ -79,13 +84,20 @@ export const EVENT = exactly(
   ].join('|')})`,
 );
 
-/** The opening of a title, or a question for the coach. */
+/** The opening of a title, or a name and an age. */
 export const TITLE = containing(
   '^#+ ',
+  '^[^\\s\\d]+, (?:1[89]|[2-9]\\d)$',
   '^(?:(?:my|our|the) )?(?:\\S+ )?(?:chat|convo|conversation|conversación|conversa|messages|texts) (?:with|con|com|mit|avec) (?!(?:you|u)\\b)\\S+(?: \\S+){0,3}$',
   "^here(?:'s| is) (?:the|our|my) (?:\\S+ )?(?:chat|convo|conversation)",
 );
-export const ASKS_THE_COACH = containing(
+
+/** What the user asks or tells the coach, on a line that is set apart from the chat. */
+export const TO_THE_COACH = containing(
+  '\\bshould i (?:double[ -]text|(?:text|message|reply|write|ask) (?:her|him|them|again|back))',
+  '^(?:and |then |still )*(?:no (?:reply|response|answer)\\b|nothing since|(?:s?he |i (?:got|was) )?left (?:me )?on (?:read|seen|delivered))',
+  "^(?:and |now )?s?he (?:still )?(?:never|hasn'?t|didn'?t) (?:repl|respond|answer|text)",
+  '^(?:later )?(?:that|the same|[a-z]{3,6}day) (?:morning|afternoon|evening|night):?$',
   '\\b(?:what|how) (?:should|do|can) i (?:say|do|reply|respond|answer|text|send)',
   '\\bwhat does (?:this|that) mean|\\bany advice|\\b(?:is|does) s?he (?:even |still )?(?:into|like|interested)',
 );
