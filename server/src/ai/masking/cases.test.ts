@@ -61,6 +61,8 @@ describe('speaker labels', () => {
     '«Светлана»: привет',
     '«李娜»：你好\n«李娜»：在吗',
     '«wren04»: hi\nme: hi',
+    '«Ottoline» — Today at 9:02 PM\nhi\n«Idris» — Today at 9:05 PM\nhey',
+    '«Bronwyn»\nhi there\nYou sent\nhey\n«Bronwyn»\nnice dog',
     '«K»: k cool\nMe: ok',
   ])('%j', (marked) => check(marked));
 
@@ -106,6 +108,7 @@ describe('introduced names', () => {
     '我叫«陈静»，你呢',
     'free on friday, «Hannah»? «Marcus», stop it',
     'had the best time\n- «Ottoline»',
+    'okay «Niamh», you got me',
     'sleep well,\n«Ishbel»',
     'see you there! «Ellie» xx',
     "I'm «Liz», or «Elizabeth» at work, and I grew up in Sofia",
@@ -136,6 +139,7 @@ describe('contact details', () => {
     'im «kit.marlowe» on insta',
     "insta's «janedoe». its «janeydoodle» on tiktok",
     'add me on snap «kitm99»',
+    'find me on LinkedIn as «Kit Marlowe»',
     'ok fine, «kitmarlowe99»',
     'my @ is «kit.marlowe»',
     'find me, «kit_marlowe»',
@@ -184,6 +188,7 @@ describe('ordinary chat', () => {
     'Berlin here we come',
     'my top two:\n- Blur\n- Radiohead',
     'Sofia, Bulgaria. I did Athens, Sofia and Belgrade',
-    'blink182 at seven30, gate B12',
+    'blink182 at seven30, gate B12, RTX4090, AirPods25',
+    'haha Lisbon, you?',
   ])('%j', (text) => check(text));
 });

@@ -95,6 +95,8 @@ function isSpeltPhone(found: string): boolean {
 const PLATFORM = anyOf(PLATFORMS);
 const HANDLE_AFTER_PLATFORM = raw`\b(?:${PLATFORM}|my @)(?: (?:name|id|tag|handle|username))?(?<link> ?[:=→] ?|['’]?s | ${anyOf(IS)}:? |(?:[?,]| -)? (?:(?:it['’]?s|i['’]?m|at|as|@) )?)(?!${PLATFORM}\b)(?<secret>\$?${HANDLE})`;
 const HANDLE_BEFORE_PLATFORM = raw`(?<![\w.\-])(?<claim>(?:it['’]?s|i['’]?m) )?(?<secret>\w[\w.\-]{2,38}) (?:on|en|no|sur|auf|su|op) ${PLATFORM}\b`;
+/** "find me on facebook, Kit Marlowe" */
+const PROFILE_NAME = raw`\b(?:me(?: up)?|i['’]?m) on ${PLATFORM}(?:[,:]| -| as| under) (?<secret>\p{L}{2,20} \p{L}{2,30})`;
 
 /** Letters joined by digits, dots or underscores, as no word or time is. */
 function isHandleShaped(found: string): boolean {
@@ -161,7 +163,7 @@ const DETECTORS: Detector[] = [
     pattern: /(?<![\w.])[a-z][a-z.]{2,28}[a-z]\d{2,4}\b(?![:.]\d)/gi,
     accept: (found) => {
       const letters = fold(found.replace(/\d+$/, ''));
-      return isGivenName(letters) || !looksEveryday(letters);
+      return !/.[A-Z]/.test(found) && (isGivenName(letters) || !looksEveryday(letters));
     },
   },
   {
@@ -169,6 +171,12 @@ const DETECTORS: Detector[] = [
     hint: PLATFORM_HINT,
     pattern: new RegExp(HANDLE_AFTER_PLATFORM, 'giv'),
     accept: isHandleAfterPlatform,
+  },
+  {
+    kind: 'HANDLE',
+    hint: PLATFORM_HINT,
+    pattern: new RegExp(PROFILE_NAME, 'giu'),
+    accept: (found) => /^\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}/u.test(found),
   },
   {
     kind: 'HANDLE',

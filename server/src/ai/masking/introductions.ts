@@ -1,6 +1,17 @@
 import { explainsCapital, isGivenName, isNeverName, looksEveryday } from './lexicon.ts';
 import { cueEndingAt, endsClause, isName, surnameAfter } from './nameRules.ts';
-import { AND, ARTICLES, GERMAN, KISSES, NAME_QUESTION, PLACING, TITLES, type Cue } from './wording/cues.ts';
+import {
+  AND,
+  ARTICLES,
+  GERMAN,
+  INTERJECTIONS,
+  KISSES,
+  NAME_QUESTION,
+  PLACING,
+  TITLES,
+  YOU,
+  type Cue,
+} from './wording/cues.ts';
 import { GIVEN_NAMES } from './wording/givenNames.ts';
 import { isTitleCase, runsOn, type Word } from './words.ts';
 
@@ -40,17 +51,21 @@ function answersToNameQuestion(text: string, words: readonly Word[]): number[] {
   return answers;
 }
 
-/** A name that comes before its cue: "Noor here", "Oskar is my brother", "Ada for short". */
+/** A name that comes before its cue: "Noor here", "Oskar is my brother", "Ada for short", "ok Niamh, you win". */
 function precedesCue(words: readonly Word[], at: number): boolean {
   const [word, next, third] = [words[at], words[at + 1], words[at + 2]];
   if (!word || !next || isNeverName(word.key)) return false;
   const possessive = next.key === 'is' ? at + 2 : next.gap === ', ' ? at + 1 : -1;
   const cued =
     (words[possessive]?.key === 'my' && cueEndingAt(words, possessive + 1) === 'relation') ||
+    (next.gap === ', ' &&
+      YOU.has(next.key) &&
+      runsOn(third) &&
+      INTERJECTIONS.has(words[at - 1]?.key ?? '')) ||
     (next.key === 'for' && third?.key === 'short') ||
     (runsOn(next) && !runsOn(word) && (next.key === 'btw' || (next.key === 'here' && endsClause(third))));
   // "i love Lisbon, my sister lives there"
-  if (!cued || (next.gap === ', ' && !endsClause(words[at + 3]))) return false;
+  if (!cued || (next.key === 'my' && !endsClause(words[at + 3]))) return false;
   return isGivenName(word.key) || (isTitleCase(word) && !explainsCapital(word.key));
 }
 

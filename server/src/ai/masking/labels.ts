@@ -1,3 +1,4 @@
+import { looksLikeConversation, readConversation } from '@reply-coach/core';
 import { isGivenName, isNeverName, looksEveryday } from './lexicon.ts';
 import { HEADINGS, PARTICLES, ROLES } from './wording/everyday.ts';
 import { fold, splitWords, type Word } from './words.ts';
@@ -18,8 +19,10 @@ export const isRole = (label: string): boolean => ROLES.has(fold(label.trim()));
 
 /** The labels in front of lines, such as "Priya" in "[19:02] Priya: hi", but not "plot twist" or "update". */
 export function findSpeakerLabels(text: string, isKnown: (key: string) => boolean): string[] {
-  if (!/[:：]/.test(text)) return [];
-  const counts = new Map<string, number>();
+  // The chat reader knows the layouts that put a name on a line of its own.
+  const isChat = /\n.*\n./s.test(text) && looksLikeConversation(text);
+  if (!isChat && !/[:：]/.test(text)) return [];
+  const counts = new Map(isChat ? readConversation(text).names.map((name) => [name, 0]) : []);
   for (const { groups } of text.matchAll(LABEL)) {
     const label = groups?.label ?? '';
     counts.set(label, (counts.get(label) ?? 0) + 1);

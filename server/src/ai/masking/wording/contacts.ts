@@ -7,7 +7,7 @@ export const DOMAIN_ENDINGS = `
 export const PLATFORMS = `
   insta instagram ig snap snapchat sc tiktok telegram tg discord twitter facebook fb kik wechat venmo
   cashapp paypal revolut spotify reddit twitch steam psn xbox gamertag strava letterboxd goodreads
-  skype threads bluesky handle username usuario usuário pseudo
+  linkedin skype threads bluesky handle username usuario usuário pseudo
 `;
 
 /** Between a platform and the handle on it. */

@@ -70,6 +70,10 @@ export const KISSES = wordSet('x xx xxx xo xoxo');
 /** After these a given name is a place: "from Sofia". */
 export const PLACING = wordSet('in from to at near de da en aus');
 
+/** Between one of these and ", you" stands the person who is spoken to. */
+export const INTERJECTIONS = wordSet('ok okay alright fine well wow oh haha lol yes yeah no');
+export const YOU = wordSet('you u youre your ur');
+
 export const AND = wordSet('and y e et und');
 export const POSSESSIVES = wordSet('my his her our their your ur');
 /** Portuguese puts one in front of a name. */

@@ -35,7 +35,7 @@ export const DESCRIPTIONS = wordSet(`
   infj infp intj intp enfj enfp entj entp isfj isfp istj istp esfj esfp estj estp
   single vegan student arzt koch anwalt pilot fan mama papa mutter vater deutsche deutscher
   hinge tinder bumble okcupid grindr badoo instagram insta ig snapchat whatsapp telegram facebook tiktok
-  uber netflix spotify google
+  uber netflix spotify google iphone fifa covid
 `);
 
 /** Speaker labels that say who speaks without naming them. */
