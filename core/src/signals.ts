@@ -12,8 +12,8 @@ const LINK = /(?:https?:\/\/|www\.|\.[a-z]{2,6}\/)\S+/gi;
 const WORD = /[\p{L}\p{N}]\S*/gu;
 /** Scripts that put no spaces between words, and the usual length of a word in each. */
 const UNSPACED_SCRIPTS = [
-  { letters: /[\u3040-\u30FF\u3400-\u9FFF]/g, perWord: 2 },
-  { letters: /[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF]/g, perWord: 4 },
+  { letters: /[\u3040-\u30FF\u3400-\u9FFF]+/g, perWord: 2 },
+  { letters: /[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF]+/g, perWord: 4 },
 ];
 
 interface CountedTurn {
@@ -52,9 +52,9 @@ function countWords(text: string): number {
   let words = 0;
   let spaced = text;
   for (const { letters, perWord } of UNSPACED_SCRIPTS) {
-    const count = spaced.match(letters)?.length;
-    if (!count) continue;
-    words += Math.ceil(count / perWord);
+    const runs = spaced.match(letters);
+    if (!runs) continue;
+    words += Math.ceil(runs.join('').length / perWord);
     spaced = spaced.replace(letters, ' ');
   }
   return words + (spaced.match(WORD)?.length ?? 0);

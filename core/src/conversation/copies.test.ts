@@ -171,6 +171,8 @@ describe('lines that name nobody', () => {
     '6:30 - too early\n7:30 - better',
     'who won\nme\nsure you did\nask anyone',
     'just one message',
+    'who won\nme\nsure you did\nlove it\nask anyone\nlove it\nstop that',
+    `Me\nyou win\nTacos\n${'and so it went on\n'.repeat(20)}Tacos\nagain then`,
     '你好\n在吗\n你好\n周末有空吗',
   ])('keeps every line of %j', (paste) => {
     expect(read(paste)).toBe(['unlabelled', ...paste.split('\n')].join(' | '));

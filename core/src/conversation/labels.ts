@@ -14,7 +14,11 @@ import {
 
 export type Pronoun = keyof typeof PRONOUNS;
 
-const PRONOUN_KINDS = Object.keys(PRONOUNS) as Pronoun[];
+const PRONOUN_KINDS = new Map(
+  Object.entries(PRONOUNS).flatMap(([kind, words]) =>
+    words.split('|').map((word) => [word, kind as Pronoun]),
+  ),
+);
 const NARRATED_LABELS: Record<string, string> = {
   me: 'Me',
   my: 'Me',
@@ -44,8 +48,7 @@ export function cleanLabel(raw: string): string {
 }
 
 export function pronounOf(label: string): Pronoun | undefined {
-  const plain = label.toLowerCase();
-  return PRONOUN_KINDS.find((kind) => PRONOUNS[kind].test(plain));
+  return PRONOUN_KINDS.get(label.toLowerCase());
 }
 
 /** The same for every spelling of one speaker's label. */

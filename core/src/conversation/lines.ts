@@ -10,10 +10,13 @@ export interface Line {
   /** What was trimmed from its start: indentation and direction marks carry meaning in exports. */
   margin: string;
   afterCrlf: boolean;
+  /** Kept by `oncePerLine`. */
+  answers: unknown[];
 }
 
 const MARKS = '\\u061C\\u200B\\u200E\\u200F\\u202A-\\u202E\\u2060-\\u2069\\uFEFF';
 const MARK = new RegExp(`[${MARKS}]`, 'g');
+const UNEVEN = new RegExp(`[${MARKS}]|[^\\S ]| {2}`);
 const VISIBLE_SPAN = new RegExp(`[^\\s\\0${MARKS}](?:.*[^\\s\\0${MARKS}])?`, 's');
 const LINE_BREAK = /(\r\n|[\n\r\v\f\u0085\u2028\u2029])/;
 const CODE_FENCE = /^```\w*\s*$/;
@@ -37,6 +40,7 @@ export function splitLines(paste: string): Line[] {
         gap,
         margin,
         afterCrlf: pieces[index - 1] === '\r\n',
+        answers: [],
       });
     }
     gap = span ? 0 : gap + 1;
@@ -54,23 +58,26 @@ export function trimVisible(text: string): string {
 }
 
 /** Evens out spacing and removes invisible marks. */
+export function evenSpacing(text: string): string {
+  return (UNEVEN.test(text) ? text.replace(MARK, '').replace(/\s+/g, ' ') : text).trim();
+}
+
+/** As much of a text as known wording could match, evenly spaced. */
 export function tidy(text: string): string {
-  return text
-    .slice(0, LONGEST_WORDING)
-    .replace(MARK, '')
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .trim();
+  return evenSpacing(text.slice(0, LONGEST_WORDING));
 }
 
 export function fold(text: string): string {
-  return tidy(text).toLowerCase().replace(/’/g, "'");
+  return tidy(text).toLowerCase().replaceAll('’', "'");
 }
+
+let slots = 0;
 
 /** Several layouts ask the same thing of a line, so the answer is kept for as long as the line is. */
 export function oncePerLine<Answer>(ask: (line: Line) => Answer): (line: Line) => Answer {
-  const answers = new WeakMap<Line, Answer>();
+  const slot = slots++;
   return (line) => {
-    if (!answers.has(line)) answers.set(line, ask(line));
-    return answers.get(line) as Answer;
+    if (line.answers[slot] === undefined) line.answers[slot] = ask(line);
+    return line.answers[slot] as Answer;
   };
 }

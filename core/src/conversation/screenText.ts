@@ -2,22 +2,23 @@ import { looksLikeName } from './labels.ts';
 import { type Line, oncePerLine } from './lines.ts';
 import { hasYear, readStamp, type Stamp } from './stamps.ts';
 import { A_WHILE_AGO, EVENT, MATCH_BANNER, NOTICE, RECEIPT, SCREEN_WORDING } from './wording/notices.ts';
-import { containing } from './wording/patterns.ts';
 
-const APP_WORDING = containing(
-  ...[NOTICE, SCREEN_WORDING, MATCH_BANNER, A_WHILE_AGO].map(({ source }) => source),
-);
+const APP_WORDINGS = [NOTICE, SCREEN_WORDING, MATCH_BANNER, A_WHILE_AGO];
 
 /** Messenger's name for its input field. Only the capitals tell it from "write to me". */
 const WRITE_TO = /^Write to \p{Lu}\S*(?: \p{Lu}\S*){0,3}$/u;
 
 /** Whether a line is the app's own: a date, a receipt, a banner or a hint. */
 export function isScreenText(line: Line): boolean {
-  return isAppWording(line) || readDateLine(line) !== null;
+  return readDateLine(line) !== null || isAppWording(line);
 }
 
 export const isAppWording = oncePerLine(
-  (line) => APP_WORDING.test(line.plain) || WRITE_TO.test(line.text) || isReceipt(line) || isEvent(line),
+  (line) =>
+    APP_WORDINGS.some((wording) => wording.test(line.plain)) ||
+    WRITE_TO.test(line.text) ||
+    isReceipt(line) ||
+    isEvent(line),
 );
 
 /** The stamp of a line that divides a chat by day or time. "10/10" is a compliment, so it does not count. */

@@ -19,9 +19,10 @@ export interface Stamp {
 const LONGEST_STAMP = 60;
 const MOST_OTHER_WORDS = 3;
 
-const DIGIT = /\p{Nd}/u;
+const OTHER_SCRIPT = /[\u0660-\uFFFF]/;
 /** Arabic, Persian, Devanagari, Bengali, Thai and full-width digits. */
 const OTHER_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙０-９]/g;
+export const DIGIT = new RegExp(`\\d|${OTHER_DIGIT.source}`);
 const DIGIT_ZEROS = [0xff10, 0xe50, 0x9e6, 0x966, 0x6f0, 0x660];
 
 const STAMP_CHARACTERS = /^[\p{L}\p{M}\d ,.،/:'·•()–-]+$/u;
@@ -41,17 +42,19 @@ export function readStamp(text: string): Stamp | null {
   const time = CLOCK.exec(plain) ?? (plain.includes(' ') ? DOTTED_CLOCK.exec(plain) : null);
   const rest = time ? `${plain.slice(0, time.index)} ${plain.slice(time.index + time[0].length)}` : plain;
   const words = rest.match(WORD) ?? [];
-  const otherWords = words.filter((word) => !MONTHS.has(word) && !isDayOrTimeWord(word)).length;
+  const notTimeWords = words.filter((word) => !isTimeWord(word));
+  const notDayWords = notTimeWords.filter((word) => !DAY.test(word));
+  const otherWords = notDayWords.filter((word) => !MONTHS.has(word)).length;
   if (otherWords > (time ? MOST_OTHER_WORDS : 0)) return null;
 
   const numbers = (rest.match(/\d+/g) ?? []).map(Number);
   // The last, because "mar" before a date is a Tuesday in three languages.
-  const month = words.flatMap((word) => MONTHS.get(word) ?? []).pop();
+  const month = MONTHS.get(words.filter((word) => MONTHS.has(word)).pop() ?? '');
   const separator = /\d ?([./-]) ?\d/.exec(rest)?.[1];
   const hasDate = numbers.length <= 3 && Boolean(month ? numbers.length : separator);
-  const hasDay = words.some((word) => DAY.test(word));
+  const hasDay = notDayWords.length < notTimeWords.length;
   // Without a date, "May 7:30" is a person and a time.
-  const hasStrayParts = numbers.length > 0 || !words.every(isDayOrTimeWord);
+  const hasStrayParts = numbers.length > 0 || notDayWords.length > 0;
   if (!hasDate && (hasStrayParts || !(time || hasDay))) return null;
 
   const clock = time ? readClock(time, words) : undefined;
@@ -67,25 +70,27 @@ export function hasYear({ numbers, month }: Stamp): boolean {
 }
 
 function standardise(text: string): string {
-  return fold(text)
+  const plain = fold(text)
     .replace(DAY_OR_NAME, '')
+    .replace(/([apπμ])\. ?([mμ])\.?/, '$1$2');
+  if (!OTHER_SCRIPT.test(plain)) return plain;
+  return plain
     .replace(OTHER_DIGIT, (digit) => {
       const code = digit.charCodeAt(0);
       return String(code - (DIGIT_ZEROS.find((zero) => zero <= code) ?? code));
     })
-    .replace(/([apπμ])\. ?([mμ])\.?/, '$1$2')
     .replace(/(\d)[年月년월] ?/g, '$1-')
     .replace(/(\d)[日일]/, '$1 ')
     .replace(/[上下]午|晚上|午[前後]/, ' $&');
 }
 
-function isDayOrTimeWord(word: string): boolean {
-  return [AFTER_NOON, BEFORE_NOON, DAY, CONNECTOR].some((wording) => wording.test(word));
+function isTimeWord(word: string): boolean {
+  return AFTER_NOON.has(word) || BEFORE_NOON.has(word) || CONNECTOR.has(word);
 }
 
 function readClock([, hours, minutes, seconds]: RegExpExecArray, words: string[]): Stamp['clock'] {
   let hour = Number(hours);
-  if (hour < 12 && words.some((word) => AFTER_NOON.test(word))) hour += 12;
-  else if (hour === 12 && words.some((word) => BEFORE_NOON.test(word))) hour = 0;
+  if (hour < 12 && words.some((word) => AFTER_NOON.has(word))) hour += 12;
+  else if (hour === 12 && words.some((word) => BEFORE_NOON.has(word))) hour = 0;
   return { hour, minute: Number(minutes), second: seconds === undefined ? undefined : Number(seconds) };
 }

@@ -1,6 +1,7 @@
+import { pronounOf } from '../conversation/labels.ts';
 import { fold, splitLines } from '../conversation/lines.ts';
 import { isScreenText } from '../conversation/screenText.ts';
-import { PRONOUNS, REPLIED } from '../conversation/wording/labels.ts';
+import { REPLIED } from '../conversation/wording/labels.ts';
 import { NOTICE, SCREEN_WORDING } from '../conversation/wording/notices.ts';
 import { exactly } from '../conversation/wording/patterns.ts';
 
@@ -27,7 +28,7 @@ export const isHeaderLabel = says(
 );
 
 /** Heads a quoted message inside a bubble, as the contact's name does. */
-export const isQuotedSelf = says(PRONOUNS.you);
+export const isQuotedSelf: Test = (text) => pronounOf(text) === 'you';
 /** Stands above a quoted message that has a bubble of its own. A quoted story has no text to skip. */
 export const isQuoteLabel: Test = (text) =>
   says(REPLIED, exactly('you replied|replied to .*'))(text) && !/story|note/i.test(text);

@@ -5,15 +5,18 @@ import { isScreenText } from '../screenText.ts';
 import { hasSeconds, hasYear, readStamp, type Stamp } from '../stamps.ts';
 import { MEDIA_KIND, NOTICE } from '../wording/notices.ts';
 import { gather, type Header, type Message, NOBODY } from './gather.ts';
-import { readStampPrefix } from './stamped.ts';
+import { readLinePrefix } from './stamped.ts';
 
 const NAME_THEN_BRACKETS = /^(.{1,60}?),\s{0,3}\[([^\]]{4,60})\]:?$/;
 const NAME_THEN_TIME = [
   /^(.{1,60}?)\s+—\s+(.{4,60})$/,
   /^(.{1,60}?)\s+[–•·-]\s+(.{4,60})$/,
-
   /^([^:]{1,60}?)\s?[[(]([^\])]{4,60})[\])]$/,
   /^([^:]{1,60}?)\s*((?:Today|Yesterday) at .{4,10})$/,
+];
+const HEADING_READERS = [
+  ...NAME_THEN_TIME.map((pattern) => (line: Line) => readHeading(pattern, line)),
+  readTimeThenName,
 ];
 const CLOCK = /\d[:.]\d\d/;
 const LONGEST_HEADING = 130;
@@ -37,34 +40,41 @@ export function readDateHeaded(lines: readonly Line[]): Message[] {
   });
   if (!stamps.some(Boolean)) return [];
   const margin = lines[stamps.findIndex(Boolean)]?.margin.length ?? 0;
-  const headers = lines.map(({ text, margin: indent }, index): Header | null => {
-    if (stamps[index] || hasSeconds(readStampPrefix(text)?.stamp)) return NOBODY;
+  const headers = lines.map((line, index): Header | null => {
+    const { text, margin: indent } = line;
+    if (stamps[index] || hasSeconds(readLinePrefix(line)?.stamp)) return NOBODY;
     const stamp = stamps[index - 1];
     // A reply is printed twice: indented under the message that it answers, and again in its place.
     if (!stamp || indent.length > margin + 1) return null;
     return text.length > LONGEST_SENDER || text.endsWith(':') ? NOBODY : { label: cleanLabel(text), stamp };
   });
   const messages = gather(lines, headers).filter(({ label }) => label);
-  return messages.every((message) => message.lines.length > 0) ? messages : [];
+  if (messages.some((message) => message.lines.length === 0)) return [];
+  // Each begins at the date above its sender.
+  return messages.map((message) => ({
+    ...message,
+    source: lines[message.source.number - 1] ?? message.source,
+  }));
 }
 
 /** Reads Discord and its like: `name — Yesterday at 3:32 PM`, then a message on each line. */
 export function readTimeHeaded(lines: readonly Line[]): Message[] {
   if (!lines.some(({ plain }) => CLOCK.test(plain))) return [];
   const joined = withoutReactions(joinBrokenHeadings(lines));
-  const readers = [
-    ...NAME_THEN_TIME.map((pattern) => (line: Line) => readHeading(pattern, line)),
-    readTimeThenName,
-  ];
   const isTimed = joined.map((line) => CLOCK.test(line.plain) && !isScreenText(line));
   // One app writes all its headings one way, so "dinner - 7:30" among them is a message.
-  const [headers = []] = readers
-    .map((read) => joined.map((line, index) => (isTimed[index] ? read(line) : null)))
-    .filter((found) => found[0] || found.filter(Boolean).length > 1);
+  for (const read of HEADING_READERS) {
+    const headers = joined.map((line, index) => (isTimed[index] ? read(line) : null));
+    if (headers[0] || headers.filter(Boolean).length > 1)
+      return gather(joined, headers, { isNoise: isScreenText, startsBubble: () => true }).map(withMediaNamed);
+  }
+  return [];
+}
 
-  return gather(joined, headers, { isNoise: isScreenText, startsBubble: () => true }).map((message) =>
-    MEDIA_KIND.test(message.lines[0]?.toLowerCase() ?? '') ? { ...message, lines: [MEDIA_TURN] } : message,
-  );
+function withMediaNamed(message: Message): Message {
+  return MEDIA_KIND.test(message.lines[0]?.toLowerCase() ?? '')
+    ? { ...message, lines: [MEDIA_TURN] }
+    : message;
 }
 
 function readHeading(pattern: RegExp, { text }: Line): Header | null {
@@ -75,8 +85,8 @@ function readHeading(pattern: RegExp, { text }: Line): Header | null {
   return isTime && !readStamp(name) ? named(name, stamp) : null;
 }
 
-function readTimeThenName({ text }: Line): Header | null {
-  const prefix = text.startsWith('[') ? readStampPrefix(text) : null;
+function readTimeThenName(line: Line): Header | null {
+  const prefix = line.text.startsWith('[') ? readLinePrefix(line) : null;
   return prefix && /^[^:]{1,40}$/.test(prefix.rest) ? named(prefix.rest, prefix.stamp) : null;
 }
 
@@ -96,6 +106,7 @@ function joinBrokenHeadings(lines: readonly Line[]): Line[] {
         ...above,
         text: `${above.text} ${line.text}`,
         plain: `${above.plain} ${line.plain}`,
+        answers: [],
       };
     } else {
       joined.push(line);

@@ -1,5 +1,6 @@
 import { pronounOf } from '../labels.ts';
 import type { Line } from '../lines.ts';
+import { isScreenText } from '../screenText.ts';
 import type { KnownNames } from '../types.ts';
 import type { Message } from './gather.ts';
 import { readBracketHeaded, readDateHeaded, readTimeHeaded } from './headed.ts';
@@ -20,10 +21,16 @@ export function findLabelledMessages(lines: readonly Line[], names: KnownNames):
   }
 
   const labelled = readLabelled(lines, names);
-  const named = labelled.length * 2 >= lines.length ? [] : readNameLines(lines, names);
+  const named = fillsPaste(labelled, lines) ? [] : readNameLines(lines, names);
   const typed = named.length > labelled.length ? named : labelled;
   if (timed.length > 0 && !encloses(typed, timed)) return timed;
   return typed.length > 0 && !hidesTheMatch(typed) ? typed : null;
+}
+
+/** A label and its text take at most two lines, so such a reading leaves none for another to explain. */
+function fillsPaste(messages: Message[], lines: readonly Line[]): boolean {
+  const most = messages.length * 2;
+  return most >= lines.length || (most > 0 && most >= lines.filter((line) => !isScreenText(line)).length);
 }
 
 /** Whether the lines with times are only a small part of a typed chat. */

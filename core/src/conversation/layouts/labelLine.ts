@@ -1,9 +1,9 @@
 import { cleanLabel } from '../labels.ts';
-import { trimVisible } from '../lines.ts';
+import { type Line, trimVisible } from '../lines.ts';
 import { readStamp } from '../stamps.ts';
 import { SAYS } from '../wording/labels.ts';
 import type { Header } from './gather.ts';
-import { readStampPrefix } from './stamped.ts';
+import { readLinePrefix } from './stamped.ts';
 
 /** A line that has the shape of a label and its text, whether or not the label is a speaker. */
 export interface LabelLine extends Header {
@@ -16,6 +16,9 @@ const ASIDE = String.raw`(?:\s?[([]([^)\]]{1,40})[)\]]|,?\s(?:at\s)?\d\d?(?::\d\
 const BOLD_END = String.raw`(?:\*{1,2}|__)?`;
 
 const TOLD = /^(\S{1,20} \w{4,9}),? (["“].+["”])$/;
+
+/** Every form has one of these, and most messages have none. */
+const SEPARATOR = /[:：–—→>=;)\]】\t-]/;
 
 const FORMS = {
   // Not the colon of a time, a link or a smiley.
@@ -31,14 +34,15 @@ const FORMS = {
 };
 
 /** A line of a chat that is told as a story: `He said "maybe"`. */
-export function readToldLine(line: string): LabelLine | null {
-  const [, telling = '', text = ''] = TOLD.exec(line) ?? [];
+export function readToldLine(line: Line): LabelLine | null {
+  const [, telling = '', text = ''] = TOLD.exec(line.text) ?? [];
   return SAYS.test(telling) ? { label: cleanLabel(telling), text, form: 'colon' } : null;
 }
 
-export function readLabelLine(line: string): LabelLine | null {
-  const prefix = readStampPrefix(line);
-  const rest = (prefix?.rest ?? line).replace(BULLET, '');
+export function readLabelLine(line: Line): LabelLine | null {
+  if (!SEPARATOR.test(line.text)) return null;
+  const prefix = readLinePrefix(line);
+  const rest = (prefix?.rest ?? line.text).replace(BULLET, '');
 
   let found: LabelLine | null = null;
   for (const form of ['brackets', 'colon', 'dash'] as const) {
@@ -48,7 +52,7 @@ export function readLabelLine(line: string): LabelLine | null {
     // The earliest separator ends the label: "him - ps: hi" and "Me: a - b".
     if (found && (found.form === 'brackets' || found.text.length >= text.length)) continue;
     if (!text && form === 'brackets') continue;
-    const stamp = prefix?.stamp ?? readStamp(aside ?? '') ?? undefined;
+    const stamp = prefix?.stamp ?? (aside ? readStamp(aside) : null) ?? undefined;
     found = { label: cleanLabel(name), text, stamp, form: text ? form : 'alone' };
   }
   return found;

@@ -19,7 +19,7 @@ export function readLabelled(lines: readonly Line[], names: KnownNames): Message
   const headers = findHeaders(lines, names);
   if (!isLabelledChat(headers, lines, names)) return [];
 
-  const labels = headers.flatMap((header) => header ?? []);
+  const labels = headers.filter((header) => header !== null);
   const isAlone = standAlone(labels);
   const isFromApp = isAlone && !labels.some(({ label }) => pronounOf(label));
   // Telegram on Android names only the first message of a run, and leaves a blank line before the next.
@@ -45,21 +45,21 @@ export function readLabelled(lines: readonly Line[], names: KnownNames): Message
 
 function findHeaders(lines: readonly Line[], names: KnownNames): Headers {
   // Anyone may write `he said "no"` in a message, so that is a label only where every line is told so.
-  const isTold = lines.length > 1 && lines.every(({ text }) => readToldLine(text));
-  const labelLines = lines.map(({ text }) => (isTold ? readToldLine(text) : readLabelLine(text)));
+  const isTold = lines.length > 1 && lines.every(readToldLine);
+  const labelLines = lines.map(isTold ? readToldLine : readLabelLine);
   const speakers = chooseSpeakers(labelLines, lines, names);
   const spoken = labelLines.map((found) => {
     const label = found && speakers.get(found.label);
-    return label ? { ...found, label } : null;
+    return label ? { label, text: found.text, stamp: found.stamp, form: found.form } : null;
   });
-  if (!standAlone(spoken.flatMap((found) => found ?? []))) return spoken;
+  if (!standAlone(spoken.filter((found) => found !== null))) return spoken;
   // Under a label that stands alone comes its message, even one that starts "me: ".
   return spoken.map((found, index) => (found?.text && spoken[index - 1]?.form === 'alone' ? null : found));
 }
 
 /** Whether the labels shape the paste, or are just a line or two of it that hold a colon. */
 function isLabelledChat(headers: Headers, lines: readonly Line[], names: KnownNames): boolean {
-  const labels = headers.flatMap((header) => header ?? []);
+  const labels = headers.filter((header) => header !== null);
   const [first] = labels;
   if (!first) return false;
 

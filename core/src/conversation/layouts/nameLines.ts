@@ -6,9 +6,12 @@ import type { KnownNames } from '../types.ts';
 import { QUOTE_HEAD, REPLIED, YOU_SENT } from '../wording/labels.ts';
 import { PROFILE_CARD, SENT_MEDIA } from '../wording/notices.ts';
 import { gather, type Header, type Message } from './gather.ts';
+import { isTitle } from './notes.ts';
 import { choosePeople, type Row } from './people.ts';
 
 const LONGEST_NAME_LINE = 90;
+const LONGEST_USUAL_RUN = 6;
+const MOST_LINES_ABOVE = 3;
 const MOST_PROFILE_LINES = 8;
 const ENGLISH_PRONOUN = /^(?:me|you|her|him|them)$/i;
 const EMOJI_OR_COUNT = /^(?:\p{Extended_Pictographic}[^\p{L}\p{N}]{0,8})?\d?$/u;
@@ -20,6 +23,7 @@ export function readNameLines(pasted: readonly Line[], names: KnownNames): Messa
   const hasCapitals = lines.some(({ text }) => /^(?:M[Ee]|You sent)$/.test(text));
   const rows = lines.map((line) => readRow(line, isKnown, hasCapitals));
   const headers = placeHeaders(rows, choosePeople(rows));
+  if (!shapePaste(headers, lines)) return [];
 
   // Snapchat names a run of messages once. The others name each, and copy a reaction as a line below it.
   const namesEveryBubble = lines.some(({ plain }) => YOU_SENT.test(plain) || plain === 'enter');
@@ -30,6 +34,18 @@ export function readNameLines(pasted: readonly Line[], names: KnownNames): Messa
 
   const isTwoSided = messages.some(({ label }) => label !== messages[0]?.label);
   return isTwoSided || isOneSided(messages, headers, rows) ? messages : [];
+}
+
+/** Among many bare lines, "me" or "love it" is bound to stand alone now and then. Names start early and recur. */
+function shapePaste(headers: readonly (Header | null)[], lines: readonly Line[]): boolean {
+  const start = headers.findIndex(Boolean);
+  const written = lines.filter((line) => !isScreenText(line)).length;
+  if (start < 0 || headers.filter(Boolean).length * LONGEST_USUAL_RUN < written) return false;
+  const above = lines.slice(0, start).filter((line) => !isScreenText(line) && !isTitle(line)).length;
+  return (
+    above === 0 ||
+    (above <= MOST_LINES_ABOVE && headers.some((header) => header && /^\p{Lu}/u.test(header.label)))
+  );
 }
 
 function readRow(line: Line, isKnown: (label: string) => boolean, hasCapitals: boolean): Row {

@@ -1,8 +1,8 @@
 import { MEDIA_TURN } from '../../vocabulary.ts';
 import { commonest } from '../groups.ts';
 import { cleanLabel } from '../labels.ts';
-import { fold, type Line, trimVisible } from '../lines.ts';
-import { hasSeconds, readStamp, type Stamp } from '../stamps.ts';
+import { fold, type Line, oncePerLine, trimVisible } from '../lines.ts';
+import { DIGIT, hasSeconds, readStamp, type Stamp } from '../stamps.ts';
 import { resolveTimes } from '../times.ts';
 import { GROUP_EVENT, MEDIA, NOTICE } from '../wording/notices.ts';
 import { gather, type Header, type Message, NOBODY } from './gather.ts';
@@ -27,8 +27,9 @@ const DIRECTION_MARK = /[\u200E\u200F]/;
 
 /** Reads exports and copies that put a date before each name: `[9/20/26, 8:31 PM] Name: text`. */
 export function readStamped(lines: readonly Line[]): Message[] {
-  const prefixes = lines.map(({ text }) => readStampPrefix(text));
-  const dated = prefixes.flatMap((prefix) => (prefix?.stamp.hasDate ? prefix : []));
+  const prefixes = lines.map(readLinePrefix);
+  const dated = prefixes.filter((prefix): prefix is Prefix => prefix?.stamp.hasDate === true);
+  if (dated.length === 0) return [];
   const shape = commonest(dated, (prefix) => prefix.shape);
 
   const headers = lines.map((line, index) => {
@@ -50,11 +51,14 @@ export function readStamped(lines: readonly Line[]): Message[] {
   return opens && (messages.length === lines.length || /\s[-–]\s/.test(first.text)) ? messages : [];
 }
 
+export const readLinePrefix = oncePerLine(({ text }) => readStampPrefix(text));
+
 /** Splits a leading date or time from the rest of a line. */
 export function readStampPrefix(text: string): Prefix | null {
-  if (!/\p{Nd}/u.test(text.slice(0, 30))) return null;
+  if (!DIGIT.test(text.slice(0, 30))) return null;
   for (const [form, pattern] of PREFIXES.entries()) {
-    const [prefix = '', written = ''] = pattern.exec(text) ?? [];
+    const [prefix, written] = pattern.exec(text) ?? [];
+    if (!prefix || !written) continue;
     const stamp = readStamp(written);
     // With nothing to mark its end, a stamp in unknown words could be the start of any sentence.
     if (!stamp?.clock || (stamp.hasOtherWords && (form === PREFIXES.length - 1 || /: /.test(written))))

@@ -1,4 +1,4 @@
-import { exactly } from './patterns.ts';
+import { exactly, wordSet } from './patterns.ts';
 
 /** In calendar order. Each may be cut short, down to three letters. */
 const MONTH_NAMES = [
@@ -41,10 +41,10 @@ export const DAY = exactly(
 export const DAY_OR_NAME = /^(?:sam|dom|gio)(?:\.|,? (?=\d\d?[ /]))/;
 
 /** Words that belong in a date and mean nothing alone. */
-export const CONNECTOR = exactly(
-  'at|on|st|nd|rd|th|um|uhr|à|le|a|las?|de|às|feira|alle|ore|om|kl|klo|o|в|г|ч|น|utc|gmt',
-  'mo|di|mi|do|fr|sa|so|ma|wo|vr|za|zo|lun|mar|mié|jue|vie|sáb|seg|ter|qua|qui|sex|mer|jeu|ven|dim|sab',
+export const CONNECTOR = wordSet(
+  'at on st nd rd th um uhr à le a la las de às feira alle ore om kl klo o в г ч น utc gmt',
+  'mo di mi do fr sa so ma wo vr za zo lun mar mié jue vie sáb seg ter qua qui sex mer jeu ven dim sab',
 );
 
-export const BEFORE_NOON = exactly('am|vorm|fm|öö|ص|πμ|上午|凌晨|清晨|早上|午前|오전');
-export const AFTER_NOON = exactly('pm|nachm|em|ös|م|μμ|下午|傍晚|晚上|午後|오후');
+export const BEFORE_NOON = wordSet('am vorm fm öö ص πμ 上午 凌晨 清晨 早上 午前 오전');
+export const AFTER_NOON = wordSet('pm nachm em ös م μμ 下午 傍晚 晚上 午後 오후');

@@ -2,15 +2,11 @@ import { containing, exactly } from './patterns.ts';
 
 /** What a label can say about its speaker. `you` is the user in an app's own words, but the match beside `me`. */
 export const PRONOUNS = {
-  me: exactly(
-    'me|myself|self|yo|moi|je|ich|eu|io|ik|jag|jeg|mig|ja|já|minä|я|εγώ|אני|أنا|انا|من|मैं|我|私|僕|俺|自分|나|저|ฉัน|ผม|tôi|mình|aku|saya|ako',
-  ),
-  you: exactly('you|u|tú|tu|vous|toi|du|você|jij|вы|ты|你|あなた'),
-  her: exactly('her|she|girl|the girl|this girl|sie|zij|она|вона|她|彼女|그녀|هي|היא'),
-  him: exactly('him|he|boy|the guy|this guy|él|er|hij|он|він|他|彼|그|هو|הוא'),
-  them: exactly(
-    'them|they|match|my match|the match|crush|my crush|other|other person|对方|對方|相手|상대|상대방',
-  ),
+  me: 'me|myself|self|yo|moi|je|ich|eu|io|ik|jag|jeg|mig|ja|já|minä|я|εγώ|אני|أنا|انا|من|मैं|我|私|僕|俺|自分|나|저|ฉัน|ผม|tôi|mình|aku|saya|ako',
+  you: 'you|u|tú|tu|vous|toi|du|você|jij|вы|ты|你|あなた',
+  her: 'her|she|girl|the girl|this girl|sie|zij|она|вона|她|彼女|그녀|هي|היא',
+  him: 'him|he|boy|the guy|this guy|él|er|hij|он|він|他|彼|그|هو|הוא',
+  them: 'them|they|match|my match|the match|crush|my crush|other|other person|对方|對方|相手|상대|상대방',
 };
 
 /** Labels that could be names or initials, and mean me and them only together. */
