@@ -6,7 +6,9 @@ import { causesOf } from './logging.ts';
 const NO_SUCH_PATH = [403, 404, 414];
 const FOREIGN_KEY_VIOLATION = '23503';
 /** Socket errors, and PostgreSQL's codes for a lost connection, too many of them, or a shutdown. */
-const DATABASE_AWAY = /^(ECONN|EPIPE|ETIMEDOUT|08|53300|57P)/;
+const AWAY_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|53300|57P)/;
+/** The driver's own errors for the same have no code. */
+const AWAY_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/;
 
 /** Fastify's and the file server's own. A status on any other error is another service's, not our client's. */
 function isHttpRefusal(error: unknown): error is FastifyError & { statusCode: number } {
@@ -29,10 +31,10 @@ function classify(error: unknown): ApiError {
       : new ApiError('invalid_request', message, statusCode);
   }
 
-  const codes = causesOf(error).map(({ code }) => String(code));
+  const causes = causesOf(error);
   // The row's owner or parent was deleted while the request ran.
-  if (codes.includes(FOREIGN_KEY_VIOLATION)) return notFound();
-  if (codes.some((code) => DATABASE_AWAY.test(code))) {
+  if (causes.some(({ code }) => code === FOREIGN_KEY_VIOLATION)) return notFound();
+  if (causes.some(({ code = '', message }) => AWAY_CODE.test(code) || AWAY_MESSAGE.test(message))) {
     return unavailable('The service is not available right now. Try again in a moment.', error);
   }
   return Object.assign(new ApiError('internal', 'Something went wrong on our side. Try again.'), {

@@ -1,10 +1,22 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { capabilitiesSchema } from '@reply-coach/core/schemas';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { unavailable } from '../../apiError.ts';
+import type { Database } from '../../db/database.ts';
 import { type FeatureRoutes, PUBLIC } from '../../http/feature.ts';
 
 const healthSchema = z.object({ status: z.literal('ok') });
+
+const PING_TIMEOUT_MS = 3000;
+
+/** A database that is cut off, and not shut down, leaves a query waiting for good. */
+async function ping(db: Database): Promise<void> {
+  const timeout = sleep(PING_TIMEOUT_MS, undefined, { ref: false }).then(() => {
+    throw Object.assign(new Error('No answer'), { code: 'ETIMEDOUT' });
+  });
+  await Promise.race([db.execute(sql`select 1`), timeout]);
+}
 
 export const statusRoutes: FeatureRoutes = (api, { db, settings, mailer }) => {
   api.get(
@@ -14,7 +26,7 @@ export const statusRoutes: FeatureRoutes = (api, { db, settings, mailer }) => {
       schema: { ...PUBLIC, summary: 'Check that the database answers', response: { 200: healthSchema } },
     },
     async () => {
-      await db.execute(sql`select 1`).catch((error: unknown) => {
+      await ping(db).catch((error: unknown) => {
         throw unavailable('The database does not answer.', error);
       });
       return { status: 'ok' } as const;
