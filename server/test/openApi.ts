@@ -22,7 +22,7 @@ function exampleOf(schema: any, text: string): unknown {
 export async function listOperations(client: ApiClient) {
   const { paths } = (await client.get('/openapi.json')).body;
   return Object.entries<object>(paths).flatMap(([path, methods]) =>
-    Object.entries<any>(methods).map(([method, { security, requestBody }]) => {
+    Object.entries<any>(methods).map(([method, { security, requestBody, parameters = [] }]) => {
       const schema = requestBody?.content['application/json']?.schema;
       return {
         name: `${method.toUpperCase()} ${path}`,
@@ -30,11 +30,10 @@ export async function listOperations(client: ApiClient) {
         isPublic: security?.length === 0,
         takesId: path.includes('{'),
         takesJson: Boolean(schema),
+        callsModel: parameters.some(({ name }: any) => name === 'idempotency-key'),
         pathTo: (id: string) => path.replace(/\{.+?\}/g, id),
         bodyWith: (text: string) => schema && exampleOf(schema, text),
       };
     }),
   );
 }
-
-export type Operation = Awaited<ReturnType<typeof listOperations>>[number];

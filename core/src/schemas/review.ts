@@ -15,7 +15,7 @@ const photoSchema = z
 
 export const reviewRequestSchema = z
   .object({
-    bio: optionalText(LIMITS.bio),
+    bio: optionalText(LIMITS.bio).default(''),
     prompts: z.array(promptSchema).max(LIMITS.prompts).default([]),
     photos: z.array(photoSchema).max(LIMITS.reviewPhotos).default([]),
   })

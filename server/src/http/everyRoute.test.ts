@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { apiClient } from '../../test/client.ts';
-import { dumpTables, fillAccount, rowsOf } from '../../test/fullAccount.ts';
-import { startTestServer, type TestServer } from '../../test/harness.ts';
-import { listOperations, type Operation } from '../../test/openApi.ts';
+import { AI_CALLS, callsWith } from '../../test/everyFeature.ts';
+import { dumpTables, fillAccount } from '../../test/fullAccount.ts';
+import { listOperations } from '../../test/openApi.ts';
+import { serverForFile } from '../../test/suite.ts';
 
-let server: TestServer;
-let operations: Operation[];
-beforeAll(async () => {
-  server = await startTestServer({ APPLE_CLIENT_ID: 'com.example.replycoach' });
-  operations = await listOperations(server.anonymous);
-});
-afterAll(() => server.close());
+const server = await serverForFile({ APPLE_CLIENT_ID: 'com.example.replycoach' });
+const operations = await listOperations(server.anonymous);
 
 const refusal = (status: number, code: string) => ({ status, body: { code, message: expect.any(String) } });
 
@@ -102,52 +98,49 @@ test('a very long list of wrong items is refused', async () => {
   }
 });
 
-/** Calls each route that takes text, with each of the user's ids, and returns the statuses. */
-async function sendEverywhere(user: Awaited<ReturnType<TestServer['signIn']>>, ids: string[], text: string) {
-  const statuses: Record<string, number> = {};
-  const withText = operations.filter(({ takesJson, isPublic }) => takesJson && !isPublic);
-  for (const { name, method, takesId, pathTo, bodyWith } of withText) {
-    for (const id of takesId ? ids : ['']) {
-      const path = `${pathTo(id)}?q=${encodeURIComponent(text.toWellFormed())}`;
-      statuses[`${name} ${id}`.trim()] = (await user.request(method, path, bodyWith(text))).status;
+test('deep JSON in a field is refused, and in an unknown one is ignored', async () => {
+  const { calls, send } = await callsWith(server, 'hello');
+  const deep = '{"a":'.repeat(40_000) + '1' + '}'.repeat(40_000);
+  for (const [name, { body }] of Object.entries(calls)) {
+    const withDeep = (field: string): any => JSON.stringify({ ...body, [field]: '@' }).replace('"@"', deep);
+    const headers = { 'idempotency-key': name };
+    for (const field of Object.keys(body ?? {})) {
+      expect((await send(name, withDeep(field), headers)).status, `${name} ${field}`).toBe(400);
     }
+    expect((await send(name, withDeep('unknown'), headers)).status, name).toBe(200);
   }
-  return statuses;
-}
-
-test('NUL and lone surrogates break no route', async () => {
-  const user = await server.signIn();
-  const statuses = await sendEverywhere(
-    user,
-    await fillAccount(server.db, user, 'hello'),
-    'hi\0 \ud83d there',
-  );
-  expect(statuses['POST /matches']).toBe(200);
-  expect(Object.entries(statuses).filter(([, status]) => status >= 500)).toEqual([]);
 });
 
-test('logs hold no text, token or address, even when the model and the database fail', async () => {
-  const marked = 'zebra\n    at quartz';
-  const user = await server.signIn();
-  const ids = await fillAccount(server.db, user, marked);
-  await server.anonymous.post('/auth/email/start', { email: user.email, isAdult: true });
-  await user.get('/zebra');
-  await sendEverywhere(user, ids, marked);
+test.each(['text/plain', 'application/x-www-form-urlencoded'])(
+  'a body sent as %s is told to be JSON, unless it is empty',
+  async (type) => {
+    const user = await server.newUser();
+    const headers = { 'content-type': type };
+    expect(await user.post('/generate', { input: 'hey' }, headers)).toMatchObject({
+      status: 415,
+      body: { code: 'invalid_request', message: expect.stringContaining('application/json') },
+    });
+    expect((await user.request('DELETE', '/memory', '', headers)).status).toBe(204);
+  },
+);
 
-  server.standIn.behave({ mode: 'http_error', status: 400, content: marked });
-  await sendEverywhere(user, ids, marked);
-  server.standIn.reset();
+test('a wrong method or path points to the list of routes', async () => {
+  for (const answer of [
+    await server.anonymous.get('/generate'),
+    await server.anonymous.post('/replies', {}),
+  ]) {
+    expect(answer).toMatchObject({
+      status: 404,
+      body: { message: expect.stringContaining('/openapi.json') },
+    });
+  }
+});
 
-  const tables = ['matches', 'history'];
-  for (const table of tables)
-    await rowsOf(server.db, `alter table ${table} add constraint broken check (false) not valid`);
-  expect(await sendEverywhere(user, ids, marked)).toMatchObject({ 'POST /matches': 500 });
-  for (const table of tables) await rowsOf(server.db, `alter table ${table} drop constraint broken`);
-
-  const logs = server.logs.join();
-  expect(logs).toContain('DrizzleQueryError');
-  const { code } = server.mails.at(-1)!;
-  for (const secret of ['zebra', 'quartz', user.token, user.email, `"${code}"`])
-    expect(logs).not.toContain(secret);
-  expect(server.logs.filter((line) => line.includes('reqId')).join()).not.toContain('127.0.0.1');
+test('the tests of texts, logs and outages know every route that they should call', async () => {
+  const namesOf = (chosen: typeof operations) => chosen.map(({ name }) => name).sort();
+  const writes = operations.filter(
+    ({ isPublic, method }) => !isPublic && !['GET', 'DELETE'].includes(method),
+  );
+  expect(Object.keys((await callsWith(server, 'hello')).calls).sort()).toEqual(namesOf(writes));
+  expect(AI_CALLS.toSorted()).toEqual(namesOf(operations.filter(({ callsModel }) => callsModel)));
 });

@@ -2,21 +2,17 @@ import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { LIMITS } from '@reply-coach/core';
 import { errorSchema } from '@reply-coach/core/schemas';
-import { ApiError, notFound } from '../apiError.ts';
+import { ApiError } from '../apiError.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { authenticate } from '../features/auth/sessions.ts';
+import { acceptJsonBodies, MAX_BODY_BYTES } from './bodies.ts';
 import { sendError } from './errors.ts';
 import type { Api, FeatureRoutes } from './feature.ts';
 import { FEATURES } from './features.ts';
 import { loggerOptions, type LogStream } from './logging.ts';
 import { securityHeaders } from './securityHeaders.ts';
 import { serveWebApp } from './webApp.ts';
-
-const MAX_BODY_BYTES = 256 * 1024;
-/** The longest valid list is a transcript of one-character turns. */
-const MAX_LIST_ITEMS = LIMITS.conversation;
 
 export interface ServerOptions {
   /** Routes that only this way of running has. */
@@ -41,8 +37,10 @@ export async function buildServer(
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendError);
-  server.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
-  acceptEmptyJsonBodies(server);
+  server.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No route has this method and path. /openapi.json lists them.');
+  });
+  acceptJsonBodies(server);
   dropConnectionsAsTheyFinish(server);
 
   await server.register(helmet, securityHeaders(settings));
@@ -61,14 +59,6 @@ function dropConnectionsAsTheyFinish(server: FastifyInstance): void {
     const timer = setInterval(() => server.server.closeIdleConnections(), 50).unref();
     server.server.once('close', () => clearInterval(timer));
   });
-}
-
-/** Many clients send the JSON content type on every call, with a body or without. */
-function acceptEmptyJsonBodies(server: FastifyInstance): void {
-  const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
 }
 
 async function publishOpenApi(server: FastifyInstance): Promise<void> {
@@ -93,14 +83,5 @@ function guardRoutes(api: Api, dependencies: Dependencies): void {
     reply.header('cache-control', 'no-store');
     const isPublic = request.routeOptions.schema?.security?.length === 0;
     if (!isPublic) request.userId = await authenticate(dependencies, request.headers.authorization);
-  });
-  // Validation describes every bad item, which for a huge list would hold up all other requests.
-  api.addHook('preValidation', async ({ body }) => {
-    if (typeof body !== 'object' || body === null) return;
-    for (const [field, value] of Object.entries(body)) {
-      if (Array.isArray(value) && value.length > MAX_LIST_ITEMS) {
-        throw new ApiError('invalid_request', `${field}: has too many items`);
-      }
-    }
   });
 }

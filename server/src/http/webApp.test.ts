@@ -31,6 +31,7 @@ test.each(['/app', '/app/', '/app/history/12?from=a.b'])(
   async (path) => {
     const { status, body, headers } = await server.anonymous.get(path);
     expect([status, body, headers.get('cache-control')]).toEqual([200, 'the app', 'no-cache']);
+    expect((await server.anonymous.request('HEAD', path)).status).toBe(200);
   },
 );
 

@@ -28,7 +28,7 @@ export async function serveWebApp(server: FastifyInstance, folder: string): Prom
       // The app's own screens have paths too. A missing file stays a 404.
       app.setNotFoundHandler((request, reply) => {
         const [path = ''] = request.url.split('?');
-        if (request.method !== 'GET' || extname(path)) throw notFound();
+        if (!['GET', 'HEAD'].includes(request.method) || extname(path)) throw notFound();
         return reply.code(200).sendFile('index.html');
       });
     },
