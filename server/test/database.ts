@@ -11,13 +11,16 @@ import { sha256 } from '../src/secrets.ts';
 /** Set by `npm run test:postgres`, whose throwaway server takes all the test databases with it. */
 export const POSTGRES_URL = process.env.TEST_POSTGRES_URL;
 
-export async function createPostgresDatabase(serverUrl = POSTGRES_URL!) {
-  const name = `test_${randomUUID().replaceAll('-', '')}`;
-  const client = new pg.Client(serverUrl);
+export async function queryPostgres(url: string, query: string) {
+  const client = new pg.Client(url);
   await client.connect();
-  await client.query(`create database ${name}`);
-  await client.end();
-  return new URL(name, serverUrl).href;
+  return (await client.query(query).finally(() => client.end())).rows;
+}
+
+export async function createPostgresDatabase() {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await queryPostgres(POSTGRES_URL!, `create database ${name}`);
+  return new URL(name, POSTGRES_URL).href;
 }
 
 /** Loading a dump is several times quicker than creating a database. */

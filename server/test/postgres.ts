@@ -39,7 +39,8 @@ export async function startPostgres() {
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k '' -c max_connections=300`;
   const start = () => run('pg_ctl', 'start', '--wait', '--log=log', '-o', options);
-  const stop = () => run('pg_ctl', 'stop', '--wait', '--mode=fast');
+  /** `immediate` is a crash: connections just drop. */
+  const stop = (mode: 'fast' | 'immediate' = 'fast') => run('pg_ctl', 'stop', '--wait', `--mode=${mode}`);
 
   run('initdb', '--username=postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync');
   start();
