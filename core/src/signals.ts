@@ -77,7 +77,7 @@ function countSide(turns: CountedTurn[]): SideSignals {
     words: totalWords(turns),
     questions: turns.filter((turn) => turn.asks).length,
     effort: measureEffort(turns.filter((turn) => !turn.isMedia)),
-    medianReplyMinutes: median(turns.flatMap((turn) => turn.replyMinutes ?? [])),
+    medianReplyMinutes: median(turns.map((turn) => turn.replyMinutes).filter((minutes) => minutes !== null)),
   };
 }
 

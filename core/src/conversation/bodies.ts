@@ -22,9 +22,9 @@ const OPENING_BUBBLES = 2;
 
 /** Keeps what people wrote, without notices, reactions, quoted replies and markers. */
 export function readBubbles(messages: readonly Message[]): Bubble[] {
-  const bubbles = messages.flatMap(({ label, lines, stamp }) =>
-    readTexts(lines).map((text) => ({ label, text, stamp })),
-  );
+  const bubbles: Bubble[] = [];
+  for (const { label, lines, stamp } of messages)
+    for (const text of readTexts(lines)) bubbles.push({ label, text, stamp });
   const quotations = bubbles.map(({ text }) => readTapback(text));
   if (!quotations.some(Boolean)) return bubbles;
 
@@ -48,7 +48,8 @@ function readTexts(lines: readonly string[]): string[] {
 
   const isMedia = MEDIA.test(plain);
   const text = withoutEditedTag(trimVisible(own.slice(isMedia ? 1 : 0).join('\n')));
-  return [isMedia ? MEDIA_TURN : '', text].filter(isVisible);
+  const texts = isVisible(text) ? [text] : [];
+  return isMedia ? [MEDIA_TURN, ...texts] : texts;
 }
 
 /** The lines between a quoted reply above and the reactions below. */

@@ -35,7 +35,7 @@ const PHONE_OR_EMAIL = /^\+?\(?\d[\d ().‑-]{6,}$|^\S+@\S+\.\w+$/;
 const SENTENCE_MARKS = /[?!,;:"“”/。，？！]/;
 const STARTS_LOWER_CASE = /^\p{Ll}/u;
 const NAME_PARTICLE = /^(?:d[aeio]s?|del|der|van|von|la|le|al|el|bin|from)$/;
-const WORD_CORE = /[\p{L}\p{N}](?:.*[\p{L}\p{N}\p{M}])?/u;
+const WORD_CORE = /[\p{L}\p{N}](?:\S*[\p{L}\p{N}\p{M}])?/gu;
 
 /** A label without its decoration: "**She said**" is "She", and "~ Noor" is "Noor". */
 export function cleanLabel(raw: string): string {
@@ -53,7 +53,8 @@ export function pronounOf(label: string): Pronoun | undefined {
 
 /** The same for every spelling of one speaker's label. */
 export function speakerKey(label: string): string {
-  return pronounOf(label) ?? label.toLowerCase();
+  const plain = label.toLowerCase();
+  return PRONOUN_KINDS.get(plain) ?? plain;
 }
 
 /** "Dan" is "Dan Rivera" and "dan r. ✨", but neither "Danielle" nor, given a surname, another Dan. */
@@ -105,10 +106,7 @@ export function isCapitalised(label: string): boolean {
 }
 
 function nameWords(name: string): string[] {
-  return withoutAccents(fold(name))
-    .split(' ')
-    .flatMap((word) => WORD_CORE.exec(word)?.[0] ?? [])
-    .filter((word) => !APP.test(word));
+  return (withoutAccents(fold(name)).match(WORD_CORE) ?? []).filter((word) => !APP.test(word));
 }
 
 function withoutAccents(text: string): string {

@@ -68,7 +68,7 @@ export function tidy(text: string): string {
 }
 
 export function fold(text: string): string {
-  return tidy(text).toLowerCase().replaceAll('’', "'");
+  return tidy(text).toLowerCase().replace(/’/g, "'");
 }
 
 let slots = 0;

@@ -39,7 +39,7 @@ export function choosePeople(rows: readonly Row[]): Map<string, string> {
   const labels = new Map<string, string>();
   for (const candidate of candidates.sort(byEvidence)) {
     const { label } = candidate;
-    const same = people.find((person) => isSameName(label, person));
+    const same = people.find((person) => !pronounOf(person) && isSameName(label, person));
     if (!same && (people.length > 2 || !isPerson(candidate))) continue;
     if (!same) people.push(label);
     labels.set(speakerKey(label), same ?? label);

@@ -101,9 +101,9 @@ function isListItem({ number, text }: Use, lines: readonly Line[]): boolean {
 }
 
 function groupByLabel(labelLines: readonly (LabelLine | null)[]): Candidate[] {
-  const all = labelLines.flatMap((found, number) =>
-    found ? { label: found.label, text: found.text, form: found.form, number } : [],
-  );
+  const all = labelLines
+    .map((found, number) => found && { label: found.label, text: found.text, form: found.form, number })
+    .filter((use) => use !== null);
   return [...groupBy(all, ({ label }) => speakerKey(label)).values()].map((uses) => ({
     label: uses[0].label,
     uses,

@@ -7,9 +7,14 @@ const SOMEONE =
 
 /** What an app writes in place of a message, even under a speaker's name. */
 export const NOTICE = exactly(
+  `${SOMEONE} (?:${[
+    '(?:unsent|deleted) a (?:message|chat|snap)',
+    `(?:missed|started) an? ${CALL}(?: from \\S+(?: \\S+)?)?(?: that lasted .*)?`,
+    'is a contact|turned o(?:n|ff) disappearing messages.*',
+  ].join('|')})`,
   // Deleted
   'this message (?:was|has been) (?:deleted|unsent)|you deleted this message|message (?:deleted|unsent|unavailable)|null',
-  `${SOMEONE} (?:unsent|deleted) a (?:message|chat|snap)|waiting for this message.*`,
+  'waiting for this message.*',
   'se eliminó este mensaje|eliminaste este mensaje|este mensaje fue eliminado',
   '(?:es[st]a )?mensagem (?:foi )?(?:apagada|eliminada)|(?:você )?(?:apagou|eliminou) es[st]a mensagem',
   'ce message a été supprimé|vous avez supprimé ce message',
@@ -25,7 +30,6 @@ export const NOTICE = exactly(
   // Calls
   `(?:missed ${CALL}|(?:voice|video|audio) (?:call|chat) ended|call ended)(?:[.,] (?:tap|click) to call back)?`,
   '(?:voice|video) call[.,] (?:no answer|answered on other device|\\d+ (?:sec|min|hr)s?)',
-  `${SOMEONE} (?:missed|started) an? ${CALL}(?: from \\S+(?: \\S+)?)?(?: that lasted .*)?`,
   '(?:video)?llamada (?:de voz |de video )?perdida|(?:chamada|ligação) de (?:voz|vídeo) (?:perdida|não atendida)',
   'appel (?:vocal |vidéo )?manqué|verpasster (?:sprach|video)?anruf|(?:video)?chiamata (?:vocale )?persa',
   'gemiste? (?:spraak|video)(?:oproep|gesprek)|пропущенный (?:аудио|видео)?звонок|cevapsız \\S+ arama',
@@ -34,7 +38,7 @@ export const NOTICE = exactly(
     '(?:and|are|to|und|y|e|et|en|и) .*' +
     '(?:end-to-end|ende-zu-ende|extremo a extremo|ponta a ponta|bout en bout|сквозным).*',
   'your security code with .* changed.*|.* tap to (?:learn more|change)|you (?:un)?blocked this contact.*',
-  `${SOMEONE} (?:is a contact|turned o(?:n|ff) disappearing messages.*)|disappearing messages were turned o(?:n|ff).*`,
+  'disappearing messages were turned o(?:n|ff).*',
   'active (?:now|today|yesterday|\\d+ ?\\w+ ago)|liked a message|reacted \\S+ to your (?:message|story)',
 );
 
