@@ -1,5 +1,6 @@
+import { detect, type Detector } from './detector.ts';
 import { isGivenName, looksEveryday } from './lexicon.ts';
-import type { Kind, Span } from './tokens.ts';
+import type { Span } from './tokens.ts';
 import {
   AT,
   CURRENCIES,
@@ -11,31 +12,6 @@ import {
   PLATFORMS,
 } from './wording/contacts.ts';
 import { anyOf, fold, UNSPACED } from './words.ts';
-
-// Every repeat is bounded, or can start only once in a run, which keeps hostile text linear.
-
-/** Hides the pattern's group `secret` if it has one, or else the whole match. */
-export interface Detector {
-  kind: Kind;
-  /** A cheap test that spares most text the pattern. */
-  hint: RegExp;
-  pattern: RegExp;
-  accept?: (secret: string, match: RegExpExecArray) => boolean;
-}
-
-export function detect(text: string, detectors: readonly Detector[]): Span[] {
-  const spans: Span[] = [];
-  for (const { kind, hint, pattern, accept } of detectors) {
-    if (!hint.test(text)) continue;
-    // Not `matchAll`, which copies the pattern on each call.
-    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-      const secret = match.groups?.secret ?? match[0];
-      const start = match.index + match[0].lastIndexOf(secret);
-      if (accept?.(secret, match) ?? true) spans.push({ start, end: start + secret.length, kind });
-    }
-  }
-  return spans;
-}
 
 const { raw } = String;
 const ALNUM = raw`[[\p{L}\p{M}\p{N}]--[${UNSPACED}]]`;
@@ -121,7 +97,7 @@ function isHandleAfterPlatform(found: string, { groups, index, input, 0: whole }
 }
 
 const SPELT_HINT = new RegExp(raw`\b${DIGIT_WORD}[ ,-]{1,2}${DIGIT_WORD}\b`, 'i');
-const PLATFORM_HINT = new RegExp(raw`\b${PLATFORM}|my @`, 'i');
+const PLATFORM_HINT = new RegExp(raw`\b${PLATFORM}s?\b|my @`, 'i');
 
 const DETECTORS: Detector[] = [
   {

@@ -3,7 +3,7 @@ import { findAddresses } from './addresses.ts';
 import { findContacts } from './contacts.ts';
 import { NameBook, type People } from './nameBook.ts';
 import { TokenTable } from './tokens.ts';
-import { splitWords } from './words.ts';
+import { splitWords, type Word } from './words.ts';
 
 export type { People } from './nameBook.ts';
 export { MASK_RULE } from './tokens.ts';
@@ -31,8 +31,16 @@ const VOCABULARY = new Set<string>([
 ]);
 const ISO_TIME = /^\d{4}-\d\d-\d\d(?:T[\d:.]{5,15}(?:Z|[+-]\d\d:\d\d)?)?$/;
 
+const isFreeText = (text: string): boolean => !VOCABULARY.has(text) && !ISO_TIME.test(text);
+
+function stringsIn(value: unknown, found: string[] = []): string[] {
+  if (typeof value === 'string' && isFreeText(value)) found.push(value);
+  if (typeof value === 'object') for (const item of Object.values(value ?? {})) stringsIn(item, found);
+  return found;
+}
+
 function mapStrings(value: unknown, change: (text: string) => string): unknown {
-  if (typeof value === 'string') return VOCABULARY.has(value) || ISO_TIME.test(value) ? value : change(value);
+  if (typeof value === 'string') return isFreeText(value) ? change(value) : value;
   if (Array.isArray(value)) return value.map((item) => mapStrings(item, change));
   if (value === null || typeof value !== 'object' || value instanceof Date) return value;
   return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, mapStrings(item, change)]));
@@ -46,11 +54,8 @@ export function createMasker(people: People): Masker {
   return {
     mask<T>(data: T): T {
       // Everything is read before anything is hidden, so a name learnt in the last string is hidden in the first.
-      const wordsOf = new Map<string, ReturnType<typeof splitWords>>();
-      mapStrings(data, (text) => {
-        wordsOf.set(text, splitWords(text));
-        return text;
-      });
+      const wordsOf = new Map<string, Word[]>();
+      for (const text of stringsIn(data)) wordsOf.set(text, splitWords(text));
       for (const [text, words] of wordsOf) names.learn(text, words);
       for (const words of wordsOf.values()) names.learnRelated(words);
 

@@ -13,7 +13,7 @@ import {
   type Cue,
 } from './wording/cues.ts';
 import { GIVEN_NAMES } from './wording/givenNames.ts';
-import { isTitleCase, runsOn, type Word } from './words.ts';
+import { isTitleCase, matchesIn, runsOn, type Word } from './words.ts';
 
 /** A signature has a line of its own, after a dash or under "Best,". */
 const SIGNATURE_GAP = /(?:,\n|\n[-–—~] ?)$/;
@@ -41,7 +41,7 @@ function candidateAfter(words: readonly Word[], at: number, cue: Cue): [number, 
 function answersToNameQuestion(text: string, words: readonly Word[]): number[] {
   const answers: number[] = [];
   let at = 0;
-  for (const { index } of text.matchAll(NAME_QUESTION)) {
+  for (const { index } of matchesIn(text, NAME_QUESTION)) {
     while ((words[at]?.start ?? Infinity) <= index) at++;
     const line = words.slice(at, at + 20).findIndex((word) => word.gap.includes('\n'));
     if (line < 0) continue;

@@ -1,7 +1,7 @@
 import { looksLikeConversation, readConversation } from '@reply-coach/core';
 import { isGivenName, isNeverName, looksEveryday } from './lexicon.ts';
 import { HEADINGS, PARTICLES, ROLES } from './wording/everyday.ts';
-import { fold, splitWords, type Word } from './words.ts';
+import { fold, matchesIn, splitWords, type Word } from './words.ts';
 
 const { raw } = String;
 const TIME = raw`\d{1,2}[:.h]\d\d(?:[:.]\d\d)?(?:\s?[ap]\.?\s?m\.?)?`;
@@ -23,7 +23,7 @@ export function findSpeakerLabels(text: string, isKnown: (key: string) => boolea
   const isChat = /\n.*\n./s.test(text) && looksLikeConversation(text);
   if (!isChat && !/[:：]/.test(text)) return [];
   const counts = new Map(isChat ? readConversation(text).names.map((name) => [name, 0]) : []);
-  for (const { groups } of text.matchAll(LABEL)) {
+  for (const { groups } of matchesIn(text, LABEL)) {
     const label = groups?.label ?? '';
     counts.set(label, (counts.get(label) ?? 0) + 1);
   }

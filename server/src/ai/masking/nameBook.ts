@@ -7,7 +7,7 @@ import type { Span } from './tokens.ts';
 import { UNSPACED_INTRODUCTION } from './wording/cues.ts';
 import { PARTICLES } from './wording/everyday.ts';
 import { GIVEN_NAMES, WORD_NAMES } from './wording/givenNames.ts';
-import { fold, isTitleCase, partsOf, runsOn, splitWords, UNSPACED, type Word } from './words.ts';
+import { fold, isTitleCase, matchesIn, partsOf, runsOn, splitWords, UNSPACED, type Word } from './words.ts';
 
 export interface People {
   userName: string;
@@ -52,7 +52,7 @@ export class NameBook {
       this.#introduced.add(word);
       this.#add(word, 'NAME');
     }
-    for (const match of text.matchAll(UNSPACED_INTRODUCTION))
+    for (const match of matchesIn(text, UNSPACED_INTRODUCTION))
       this.#addFullName(match.slice(1).join(''), 'NAME');
   }
 

@@ -30,11 +30,18 @@ export function fold(text: string): string {
     .replace(/[ßøłıđæς]/g, (letter) => BARE_LETTERS[letter] ?? letter);
 }
 
+/** Like `matchAll`, without its copy of the pattern, which costs more than searching a short text. */
+export function matchesIn(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
 /** "Mei-Ling", "O'Rourke" and "I'm" are one word each. */
 export function splitWords(text: string): Word[] {
   const words: Word[] = [];
   let end = 0;
-  for (const { 0: found, index: start } of text.matchAll(WORD)) {
+  for (const { 0: found, index: start } of matchesIn(text, WORD)) {
     const gap = text.slice(end, start);
     end = start + found.length;
     words.push({ text: found, key: fold(found), start, end, gap, capitalised: CAPITAL.test(found) });
