@@ -32,7 +32,7 @@ Judge by meaning, in any language. Give each flag that applies once, with who di
 - self_harm: either person may be at real risk of harming themselves.
 
 # interest: the match's romantic interest now
-- high: they invest unprompted, by flirting, asking, hinting or planning.
+- high: they invest unprompted, by flirting, asking, hinting or planning, even if the user has just missed the hint.
 - mixed: they take part but do not lead, or the signs conflict, or something has just cooled a good chat. Also whenever the move is stay_safe, as their attention cannot be taken at face value.
 - low: minimal or ever slower answers, dodged plans, silence, friendship only, or a no.
 - too_early: only greetings or a few neutral lines. One strong sign is enough to judge, however short the chat.
