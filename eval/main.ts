@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { runCommand } from '../server/src/launcher/command.ts';
 import type { Scorer } from './report.ts';
 
 const CASE_FILES = new Map([
@@ -25,9 +26,10 @@ if (!bundledFile) {
 
 // Loaded on demand: one scorer needs a browser, another a database.
 const { score } = (await import(`./scorers/${kind}.ts`)) as { score: Scorer };
-const report = await score({ ...values, file: file ?? resolve(import.meta.dirname, 'cases', bundledFile) });
 
-if (report) {
+await runCommand(async () => {
+  const report = await score({ ...values, file: file ?? resolve(import.meta.dirname, 'cases', bundledFile) });
+  if (!report) return;
   for (const line of [...report.misses, ...(report.figures ?? [])]) console.log(line);
   console.log(`${kind}: ${report.right}/${report.total}`);
-}
+});

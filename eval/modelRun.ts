@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import type { ReplyOption } from '@reply-coach/core';
 import { z } from 'zod';
 import { ask, Budget } from '../server/src/ai/ask.ts';
@@ -52,7 +51,6 @@ export async function runCases<Case extends { id: string }, Draft>(
 ): Promise<Run<Case, Draft>[] | null> {
   const runs: Run<Case, Draft>[] = [];
   if (!options.export && !options.answers) {
-    if (existsSync('.env')) process.loadEnvFile();
     for (const evalCase of cases) runs.push(await run(evalCase, questionOf, process.env));
     return runs;
   }
