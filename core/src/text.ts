@@ -2,7 +2,7 @@
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 // No language stacks this many marks, and normalising such a run takes quadratic time.
 const MARK_PILE = /(\p{M}{31,})/u;
-const VISIBLE = /[^\s\p{Cf}\p{Cc}]/u;
+const VISIBLE = /[^\s\p{Cf}\p{Cc}\p{Cs}]/u;
 
 /** Makes any text safe to store and compare. Text with nothing visible in it becomes empty. */
 export function cleanText(text: string): string {
@@ -14,7 +14,11 @@ export function cleanText(text: string): string {
     .map((piece, index) => (index % 2 === 1 ? piece : piece.normalize('NFC')))
     .join('')
     .trim();
-  return VISIBLE.test(cleaned) ? cleaned : '';
+  return isVisible(cleaned) ? cleaned : '';
+}
+
+export function isVisible(text: string): boolean {
+  return VISIBLE.test(text);
 }
 
 /** Counts code points, so that the app and the server agree on what an emoji costs. */

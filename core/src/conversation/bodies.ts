@@ -1,6 +1,7 @@
+import { isVisible } from '../text.ts';
 import { MEDIA_TURN } from '../vocabulary.ts';
 import type { Message } from './layouts/gather.ts';
-import { fold, isVisible, trimVisible } from './lines.ts';
+import { fold, trimVisible } from './lines.ts';
 import type { Stamp } from './stamps.ts';
 import { EDITED, FOOTER, MEDIA, MEDIA_TAPBACK, NOTICE, TAPBACK } from './wording/notices.ts';
 

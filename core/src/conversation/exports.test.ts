@@ -1,9 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { readConversation } from './read.ts';
-import { type Case, read } from './test/read.ts';
-
-const check = (...[, paste, expected, userName, matchAlias]: Case) =>
-  expect(read(paste, userName, matchAlias)).toBe(expected);
+import { type Case, check } from './test/read.ts';
 const LRM = '\u200E';
 
 describe('a date before each name', () => {

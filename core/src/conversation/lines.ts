@@ -1,3 +1,5 @@
+import { isVisible } from '../text.ts';
+
 /** A line with something visible on it. */
 export interface Line {
   /** Its place in the paste. */
@@ -46,10 +48,6 @@ export function splitLines(paste: string): Line[] {
     gap = span ? 0 : gap + 1;
   }
   return lines;
-}
-
-export function isVisible(text: string): boolean {
-  return /[^\s\p{Cf}\p{Cc}\p{Cs}]/u.test(text);
 }
 
 /** Like `trim`, but also takes off invisible marks. */

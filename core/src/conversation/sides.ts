@@ -66,7 +66,6 @@ function isFirstOfPair(label: string, other: string, { userName, matchAlias }: K
   const isPair = PRONOUN_PAIRS.some(
     ([me, them]) => label.toLowerCase() === me && other.toLowerCase() === them,
   );
-
   return isPair && !sharesInitial([other], userName) && !sharesInitial([label], matchAlias);
 }
 

@@ -19,6 +19,7 @@ export interface Stamp {
 const LONGEST_STAMP = 60;
 const MOST_OTHER_WORDS = 3;
 
+/** Latin, Greek and Cyrillic dates have no digits or date marks of their own. */
 const OTHER_SCRIPT = /[\u0660-\uFFFF]/;
 /** Arabic, Persian, Devanagari, Bengali, Thai and full-width digits. */
 const OTHER_DIGIT = /[٠-٩۰-۹०-९০-৯๐-๙０-９]/g;
@@ -34,8 +35,8 @@ const WORD = /\p{L}[\p{L}\p{M}']*/gu;
 
 /** Reads text that is a date or a time and nothing else. */
 export function readStamp(text: string): Stamp | null {
-  if (text.length > LONGEST_STAMP || !(DIGIT.test(text) || DAY.test(text.toLowerCase().replace(/:$/, ''))))
-    return null;
+  if (text.length > LONGEST_STAMP) return null;
+  if (!DIGIT.test(text) && !DAY.test(text.toLowerCase().replace(/:$/, ''))) return null;
   const plain = standardise(text);
   if (!STAMP_CHARACTERS.test(plain)) return null;
 
@@ -59,6 +60,11 @@ export function readStamp(text: string): Stamp | null {
 
   const clock = time ? readClock(time, words) : undefined;
   return { numbers, month, separator, clock, hasDate, hasDay, hasOtherWords: otherWords > 0 };
+}
+
+/** Whether a time might stand anywhere in the text. */
+export function hasClock(text: string): boolean {
+  return /\d[:.]\d\d/.test(text);
 }
 
 export function hasSeconds(stamp: Stamp | null | undefined): boolean {

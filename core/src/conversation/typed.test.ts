@@ -1,8 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { type Case, read } from './test/read.ts';
-
-const check = (...[, paste, expected, userName, matchAlias]: Case) =>
-  expect(read(paste, userName, matchAlias)).toBe(expected);
+import { type Case, check, read } from './test/read.ts';
 
 describe('spellings of a label', () => {
   it.each([

@@ -1,13 +1,7 @@
+import { hasClock } from '../conversation/stamps.ts';
 import { leanOf, middleOf, type RecognisedPage, widthOf } from './page.ts';
 import { isLegible, type Phrase, type Row } from './rows.ts';
-import {
-  hasClock,
-  isBottomKey,
-  isHeaderLabel,
-  isInputHint,
-  isSendButton,
-  readsLikeSmallPrint,
-} from './wording.ts';
+import { isBottomKey, isHeaderLabel, isInputHint, isSendButton, readsLikeSmallPrint } from './wording.ts';
 
 /** The part of a screenshot between the app's header and its input field. */
 export interface Frame {

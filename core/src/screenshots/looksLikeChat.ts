@@ -1,8 +1,9 @@
+import { hasClock } from '../conversation/stamps.ts';
 import type { Bubble } from './bubbles.ts';
 import { isWholeScreen } from './frame.ts';
 import { leanOf, type RecognisedPage, widthOf } from './page.ts';
 import type { TextLine } from './textLines.ts';
-import { hasClock, readsLikeSmallPrint } from './wording.ts';
+import { readsLikeSmallPrint } from './wording.ts';
 
 interface Layout {
   page: RecognisedPage;

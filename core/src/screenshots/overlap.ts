@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Turn } from '../schemas/index.ts';
+import { transcriptLength } from '../text.ts';
 
 /** Messages that two pictures both show, as pairs of indexes into the upper and the lower one. */
 interface Overlap {
@@ -67,8 +68,7 @@ function strongest<Item extends Overlap>(overlaps: Item[]): Item | undefined {
 
 /** Of each stretch that both pictures show, keeps the fuller reading. */
 function merge(upper: Turn[], lower: Turn[], { pairs }: Overlap): Turn[] {
-  const length = (turns: Turn[]): number => turns.reduce((sum, turn) => sum + turn.text.length, 0);
-  const fuller = (a: Turn[], b: Turn[]): Turn[] => (length(a) >= length(b) ? a : b);
+  const fuller = (a: Turn[], b: Turn[]): Turn[] => (transcriptLength(a) >= transcriptLength(b) ? a : b);
   const merged: Turn[] = [];
   let [nextUpper, nextLower] = [0, 0];
   for (const [i, j] of pairs) {

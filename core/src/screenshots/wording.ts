@@ -37,5 +37,3 @@ export const isQuoteLabel: Test = (text) =>
 export const isNotice: Test = (text) => [text, text.replace(/^\S{1,3} (?=\p{Lu})/u, '')].some(says(NOTICE));
 /** Dates, receipts and banners. People write "Monday" and "Sent" too, so this never decides alone. */
 export const readsLikeSmallPrint: Test = (text) => splitLines(text).some(isScreenText);
-
-export const hasClock: Test = (text) => /\d[:.]\d\d/.test(text);

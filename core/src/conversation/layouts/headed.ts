@@ -2,7 +2,7 @@ import { MEDIA_TURN } from '../../vocabulary.ts';
 import { cleanLabel } from '../labels.ts';
 import type { Line } from '../lines.ts';
 import { isScreenText } from '../screenText.ts';
-import { hasSeconds, hasYear, readStamp, type Stamp } from '../stamps.ts';
+import { hasClock, hasSeconds, hasYear, readStamp, type Stamp } from '../stamps.ts';
 import { MEDIA_KIND, NOTICE } from '../wording/notices.ts';
 import { gather, type Header, type Message, NOBODY } from './gather.ts';
 import { readLinePrefix } from './stamped.ts';
@@ -18,7 +18,6 @@ const HEADING_READERS = [
   ...NAME_THEN_TIME.map((pattern) => (line: Line) => readHeading(pattern, line)),
   readTimeThenName,
 ];
-const CLOCK = /\d[:.]\d\d/;
 const LONGEST_HEADING = 130;
 const LONGEST_SENDER = 60;
 const READ_AFTER = /\s\([^()]{1,100}\)$/;
@@ -59,9 +58,9 @@ export function readDateHeaded(lines: readonly Line[]): Message[] {
 
 /** Reads Discord and its like: `name — Yesterday at 3:32 PM`, then a message on each line. */
 export function readTimeHeaded(lines: readonly Line[]): Message[] {
-  if (!lines.some(({ plain }) => CLOCK.test(plain))) return [];
+  if (!lines.some(({ plain }) => hasClock(plain))) return [];
   const joined = withoutReactions(joinBrokenHeadings(lines));
-  const isTimed = joined.map((line) => CLOCK.test(line.plain) && !isScreenText(line));
+  const isTimed = joined.map((line) => hasClock(line.plain) && !isScreenText(line));
   // One app writes all its headings one way, so "dinner - 7:30" among them is a message.
   for (const read of HEADING_READERS) {
     const headers = joined.map((line, index) => (isTimed[index] ? read(line) : null));

@@ -1,3 +1,4 @@
+import { expect } from 'vitest';
 import { readConversation } from '../read.ts';
 
 /** A reading in one line: "turns | > mine | < theirs". Bare lines have no side worth checking. */
@@ -12,3 +13,7 @@ export function read(
 }
 
 export type Case = [name: string, paste: string, expected: string, userName?: string, matchAlias?: string];
+
+export function check(...[, paste, expected, userName, matchAlias]: Case): void {
+  expect(read(paste, userName, matchAlias)).toBe(expected);
+}

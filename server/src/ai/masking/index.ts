@@ -2,6 +2,7 @@ import * as core from '@reply-coach/core';
 import { findAddresses } from './addresses.ts';
 import { findContacts } from './contacts.ts';
 import { NameBook, type People } from './nameBook.ts';
+import { findPhones } from './phones.ts';
 import { TokenTable } from './tokens.ts';
 import { splitWords, type Word } from './words.ts';
 
@@ -62,6 +63,7 @@ export function createMasker(people: People): Masker {
       return mapStrings(data, (text) =>
         tokens.hide(text, [
           ...findContacts(text),
+          ...findPhones(text),
           ...findAddresses(text),
           ...names.find(text, wordsOf.get(text) ?? []),
         ]),

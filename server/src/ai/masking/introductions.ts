@@ -15,6 +15,7 @@ import {
 import { GIVEN_NAMES } from './wording/givenNames.ts';
 import { isTitleCase, matchesIn, runsOn, type Word } from './words.ts';
 
+const LONGEST_LIST = 6;
 /** A signature has a line of its own, after a dash or under "Best,". */
 const SIGNATURE_GAP = /(?:,\n|\n[-–—~] ?)$/;
 
@@ -114,6 +115,18 @@ export function findIntroducedNames(text: string, words: readonly Word[]): Word[
     return true;
   };
 
+  /** The rest of "my friends Ana, Bo and Cy". Only after a plural does a comma carry the list on. */
+  const considerList = (first: number, isPlural: boolean): void => {
+    for (let last = first; last < first + LONGEST_LIST; last++) {
+      const isJoined = AND.has(words[last + 1]?.key ?? '');
+      if (isJoined) last++;
+      const listed = words[last + 1];
+      if (!listed || !(isJoined || (isPlural && listed.gap === ', '))) return;
+      const isDoubtful = looksEveryday(listed.key) || !listed.capitalised;
+      if (!consider(last + 1, isDoubtful ? 'pointing' : 'foreignRelation')) return;
+    }
+  };
+
   words.forEach((word, at) => {
     const next = words[at + 1];
     if (precedesCue(words, at) || standsApart(words, at)) names.push(word);
@@ -124,17 +137,7 @@ export function findIntroducedNames(text: string, words: readonly Word[]): Word[
     const candidate = candidateAfter(words, at, cue);
     if (!candidate || !consider(...candidate) || cue === 'greeting' || cue === 'pointing') return;
 
-    // "my friends Ana, Bo and Cy"
-    for (let last = candidate[0]; cue !== 'self' && last < candidate[0] + 6; last++) {
-      const joined = AND.has(words[last + 1]?.key ?? '');
-      if (joined) last++;
-      const listed = words[last + 1];
-      if (!listed || !(joined || (listed.gap === ', ' && word.key.endsWith('s')))) break;
-      if (
-        !consider(last + 1, looksEveryday(listed.key) || !listed.capitalised ? 'pointing' : 'foreignRelation')
-      )
-        break;
-    }
+    if (cue !== 'self') considerList(candidate[0], word.key.endsWith('s'));
   });
 
   for (const at of answersToNameQuestion(text, words)) {

@@ -87,12 +87,11 @@ export class NameBook {
     });
 
     for (const [literal, kind] of this.#literals) {
-      for (
-        let start = text.indexOf(literal);
-        start >= 0;
-        start = text.indexOf(literal, start + literal.length)
-      ) {
-        spans.push({ start, end: start + literal.length, kind });
+      let start = text.indexOf(literal);
+      while (start >= 0) {
+        const end = start + literal.length;
+        spans.push({ start, end, kind });
+        start = text.indexOf(literal, end);
       }
     }
     return spans;
