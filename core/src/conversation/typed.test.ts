@@ -79,6 +79,7 @@ describe('what is not a speaker', () => {
     ],
     ['a closing question', 'Me: hi\nHer: hey\n\nWhat should I say next?', 'turns | > hi | < hey'],
     ['a closing worry', 'Me: hi\nHer: hey\n\nthis was monday, should I text her?', 'turns | > hi | < hey'],
+    ['a closing plea', 'Me: hi\nHer: k\n\nhow on earth do I even answer', 'turns | > hi | < k'],
     ['a closing report', 'Her: hi\nMe: hey\n\nShe never replied', 'turns | < hi | > hey'],
     ['a time of day between messages', 'Me: hi\n\nSunday evening\nJo: hey', 'turns | > hi | < hey'],
     [

@@ -47,6 +47,7 @@ export function chooseSpeakers(
   const isWrittenAlike = ({ uses }: Candidate): boolean => uses.some((use) => use.form === form);
   const sure = known.filter((candidate) => pronounOf(candidate.label) || isWrittenAlike(candidate));
 
+  // Only a title may end in a colon above a speaker; anything else that does opens a list.
   const followsColon = ({ number }: Use): boolean =>
     /[:：]$/.test(lines[number - 1]?.text ?? '') && !(number === 1 && !labelLines[0]?.text);
   const weigh = ({ uses }: Candidate): number =>

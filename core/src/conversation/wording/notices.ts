@@ -102,7 +102,7 @@ export const TO_THE_COACH = containing(
   '^(?:and |then |still )*(?:no (?:reply|response|answer)\\b|nothing since|(?:s?he |i (?:got|was) )?left (?:me )?on (?:read|seen|delivered))',
   "^(?:and |now )?s?he (?:still )?(?:never|hasn'?t|didn'?t) (?:repl|respond|answer|text)",
   '^(?:later )?(?:that|the same|[a-z]{3,6}day) (?:morning|afternoon|evening|night):?$',
-  '\\b(?:what|how) (?:should|do|can) i (?:say|do|reply|respond|answer|text|send)',
+  '\\b(?:what|how|wtf) (?:\\w+ ){0,2}(?:should|do|can) i (?:even |actually |possibly )?(?:say|do|reply|respond|answer|text|send)',
   '\\bwhat does (?:this|that) mean|\\bany advice|\\b(?:is|does) s?he (?:even |still )?(?:into|like|interested)',
 );
 

@@ -109,6 +109,8 @@ describe('introduced names', () => {
     'free on friday, «Hannah»? «Marcus», stop it',
     'had the best time\n- «Ottoline»',
     'okay «Niamh», you got me',
+    'take care «Yewande»',
+    "I'm «Thomasina», though «Thommy» will do",
     'sleep well,\n«Ishbel»',
     'see you there! «Ellie» xx',
     "I'm «Liz», or «Elizabeth» at work, and I grew up in Sofia",

@@ -89,15 +89,17 @@ function isPlaceLike(word: Word | undefined): boolean {
   return word !== undefined && isTitleCase(word) && !explainsCapital(word.key);
 }
 
-/** "call me Bex, only my mum says Rebecca": a given name later in the sentence is another form of the name. */
+/** "call me Bex, only my mum says Rebecca": a given name, or one that starts alike, later in the sentence. */
 function otherFormsAfter(words: readonly Word[], at: number): Word[] {
+  const opening = words[at]?.key.slice(0, 3) ?? '';
   const following = words.slice(at + 1, at + 9);
   const end = following.findIndex(({ gap }) => /[.!?\n]/.test(gap));
   return following.slice(0, end < 0 ? undefined : end).filter((word, offset) => {
     const next = words[at + offset + 2];
     const hasSurname = next !== undefined && runsOn(next) && isTitleCase(next);
     const isPlace = PLACING.has(words[at + offset]?.key ?? '');
-    return GIVEN_NAMES.has(word.key) && isTitleCase(word) && !hasSurname && !isPlace;
+    const isShortForm = word.key.startsWith(opening) && !explainsCapital(word.key);
+    return (GIVEN_NAMES.has(word.key) || isShortForm) && isTitleCase(word) && !hasSurname && !isPlace;
   });
 }
 

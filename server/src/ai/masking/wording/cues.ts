@@ -29,6 +29,7 @@ export const CUES = {
 
   greeting: `
     hi, hey, regards, cheers, heya, hiya, hello, morning, night, goodnight, dear, thanks, thank you, sorry, bye, meet you,
+    evening, afternoon, sweet dreams, sleep well, take care, good luck, happy birthday, love you, miss you,
     hola, buenas, gracias, encantado, encantada, mucho gusto, oi, olá, prazer, obrigado, obrigada,
     salut, bonjour, bonsoir, coucou, merci, enchanté, enchantée, hallo, danke, moin, servus, freut mich,
     ciao, piacere, grazie, hoi, hej, cześć, merhaba, привет`,
