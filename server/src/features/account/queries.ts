@@ -1,7 +1,7 @@
 import type { Account } from '@reply-coach/core';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/database.ts';
-import { firstOrNotFound } from '../../db/owned.ts';
+import { firstOrNotFound, lockUser } from '../../db/owned.ts';
 import { signInRequests } from '../../db/schema/auth.ts';
 import { coachMessages } from '../../db/schema/coach.ts';
 import { history, savedReplies } from '../../db/schema/matches.ts';
@@ -25,6 +25,7 @@ export async function findAccount(db: Database, id: string): Promise<Account> {
 
 export function deleteChats(db: Database, userId: string): Promise<void> {
   return db.transaction(async (tx) => {
+    await lockUser(tx, userId);
     for (const table of CHAT_TABLES) await tx.delete(table).where(eq(table.userId, userId));
   });
 }

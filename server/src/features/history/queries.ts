@@ -2,7 +2,7 @@ import type { HistoryEntry, Page, ReplyChoice } from '@reply-coach/core';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { ApiError } from '../../apiError.ts';
 import type { Database } from '../../db/database.ts';
-import { findOwned, firstOrNotFound, isOwned } from '../../db/owned.ts';
+import { findOwned, firstOrNotFound, isOwned, lockUser } from '../../db/owned.ts';
 import { readPage } from '../../db/paging.ts';
 import { history, type HistoryBody, matches, savedReplies } from '../../db/schema/matches.ts';
 
@@ -69,6 +69,8 @@ export function chooseReply(
   { chosenIndex, text: edited }: ReplyChoice,
 ): Promise<HistoryEntry> {
   return db.transaction(async (tx) => {
+    // Deleting the match or the account takes this lock first too. Otherwise the two can deadlock.
+    await lockUser(tx, userId);
     const isThisEntry = isOwned(history, userId, id);
     const row = firstOrNotFound(await tx.select().from(history).where(isThisEntry).for('no key update'));
     const chosen = row.body.options[chosenIndex];

@@ -3,7 +3,7 @@ import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { ApiError } from '../../apiError.ts';
 import type { Database } from '../../db/database.ts';
-import { findOwned, firstOrNotFound, isOwned, lockUser } from '../../db/owned.ts';
+import { deleteOwned, findOwned, firstOrNotFound, isOwned, lockUser } from '../../db/owned.ts';
 import { readPage } from '../../db/paging.ts';
 import { matches, savedReplies } from '../../db/schema/matches.ts';
 
@@ -88,4 +88,11 @@ export async function editMatch(
     .where(isOwned(matches, userId, id))
     .returning(columns);
   return toMatch(firstOrNotFound(rows));
+}
+
+export function deleteMatch(db: Database, userId: string, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockUser(tx, userId);
+    await deleteOwned(tx, matches, userId, id);
+  });
 }

@@ -1,8 +1,6 @@
 import { matchInputSchema, matchSchema, pageOf } from '@reply-coach/core/schemas';
-import { deleteOwned } from '../../db/owned.ts';
-import { matches } from '../../db/schema/matches.ts';
 import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
-import { addMatch, editMatch, findMatch, listMatches } from './queries.ts';
+import { addMatch, deleteMatch, editMatch, findMatch, listMatches } from './queries.ts';
 
 export const matchRoutes: FeatureRoutes = (api, { db }) => {
   const response = { 200: matchSchema };
@@ -35,7 +33,7 @@ export const matchRoutes: FeatureRoutes = (api, { db }) => {
     '/matches/:id',
     { schema: { summary: 'Delete a match and its saved replies', params: idParams, response: NO_CONTENT } },
     async ({ userId, params }, reply) => {
-      await deleteOwned(db, matches, userId, params.id);
+      await deleteMatch(db, userId, params.id);
       return reply.code(204).send();
     },
   );
