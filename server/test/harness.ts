@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ProfileInput } from '@reply-coach/core';
 import { addYears } from 'date-fns/addYears';
-import { startStandIn } from '../../stand-in/src/index.ts';
 import { eq } from 'drizzle-orm';
+import { startStandIn } from '../../stand-in/src/index.ts';
 import type { OpenDatabase } from '../src/db/database.ts';
 import { usage } from '../src/db/schema/usage.ts';
 import type { Dependencies, SignInMail } from '../src/dependencies.ts';
@@ -39,7 +39,7 @@ function testClock() {
 
 /**
  * The real server on a free port, with its own stand-in, and its own database unless one is given.
- * Start it in `beforeAll`, close it in `afterAll`, and give each test a new user.
+ * A test file gets one from `serverForFile`, and gives each test a new user.
  */
 export async function startTestServer(environment: Environment = {}, shared?: Pick<OpenDatabase, 'db'>) {
   const database = shared ? { db: shared.db, close: async () => {} } : await openTestDatabase();

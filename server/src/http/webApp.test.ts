@@ -2,24 +2,19 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startTestServer, type TestServer } from '../../test/harness.ts';
+import { afterAll, expect, test } from 'vitest';
+import { startTestServer } from '../../test/harness.ts';
+import { serverForFile } from '../../test/suite.ts';
 
 const SCRIPT = `index-${'a1'.repeat(16)}.js`;
 const folder = mkdtempSync(join(tmpdir(), 'web-'));
+writeFileSync(join(folder, 'index.html'), 'the app');
+writeFileSync(join(folder, 'index.html.gz'), gzipSync('the app'));
+writeFileSync(join(folder, SCRIPT), 'run()');
+writeFileSync(join(folder, `${SCRIPT}.gz`), gzipSync('run()'));
+afterAll(() => rmSync(folder, { recursive: true }));
 
-let server: TestServer;
-beforeAll(async () => {
-  writeFileSync(join(folder, 'index.html'), 'the app');
-  writeFileSync(join(folder, 'index.html.gz'), gzipSync('the app'));
-  writeFileSync(join(folder, SCRIPT), 'run()');
-  writeFileSync(join(folder, `${SCRIPT}.gz`), gzipSync('run()'));
-  server = await startTestServer({ WEB_DIR: folder, PUBLIC_URL: 'http://localhost:3000' });
-});
-afterAll(async () => {
-  await server.close();
-  rmSync(folder, { recursive: true });
-});
+const server = await serverForFile({ WEB_DIR: folder, PUBLIC_URL: 'http://localhost:3000' });
 
 test('the root leads to the app', async () => {
   const { status, headers } = await server.anonymous.get('/');

@@ -1,5 +1,5 @@
-import { coachAnswerSchema, coachMessageSchema, coachRequestSchema, pageOf } from '@reply-coach/core/schemas';
-import { type FeatureRoutes, pageQuery } from '../../http/feature.ts';
+import { coachAnswerSchema, coachMessageSchema, coachRequestSchema } from '@reply-coach/core/schemas';
+import { type FeatureRoutes, listSchema } from '../../http/feature.ts';
 import { actionRunner, actionSchema } from '../pipeline/index.ts';
 import { coachAction } from './action.ts';
 import { listMessages } from './queries.ts';
@@ -15,13 +15,7 @@ export const coachRoutes: FeatureRoutes = (api, dependencies) => {
 
   api.get(
     '/coach/messages',
-    {
-      schema: {
-        summary: 'List the chat with the coach',
-        querystring: pageQuery,
-        response: { 200: pageOf(coachMessageSchema) },
-      },
-    },
+    { schema: { summary: 'List the chat with the coach', ...listSchema(coachMessageSchema) } },
     ({ userId, query }) => listMessages(dependencies.db, userId, query.cursor),
   );
 };

@@ -1,7 +1,7 @@
-import { historyEntrySchema, pageOf, replyChoiceSchema } from '@reply-coach/core/schemas';
+import { historyEntrySchema, replyChoiceSchema } from '@reply-coach/core/schemas';
 import { deleteOwned } from '../../db/owned.ts';
 import { history } from '../../db/schema/matches.ts';
-import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
+import { type FeatureRoutes, idParams, listSchema, NO_CONTENT } from '../../http/feature.ts';
 import { chooseReply, findEntry, listHistory } from './queries.ts';
 
 export const historyRoutes: FeatureRoutes = (api, { db }) => {
@@ -9,13 +9,7 @@ export const historyRoutes: FeatureRoutes = (api, { db }) => {
 
   api.get(
     '/history',
-    {
-      schema: {
-        summary: 'List generations and analyses',
-        querystring: pageQuery,
-        response: { 200: pageOf(historyEntrySchema) },
-      },
-    },
+    { schema: { summary: 'List generations and analyses', ...listSchema(historyEntrySchema) } },
     ({ userId, query }) => listHistory(db, userId, query.cursor),
   );
 

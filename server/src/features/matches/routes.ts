@@ -1,5 +1,5 @@
-import { matchInputSchema, matchSchema, pageOf } from '@reply-coach/core/schemas';
-import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
+import { matchInputSchema, matchSchema } from '@reply-coach/core/schemas';
+import { type FeatureRoutes, idParams, listSchema, NO_CONTENT } from '../../http/feature.ts';
 import { addMatch, deleteMatch, editMatch, findMatch, listMatches } from './queries.ts';
 
 export const matchRoutes: FeatureRoutes = (api, { db }) => {
@@ -7,7 +7,7 @@ export const matchRoutes: FeatureRoutes = (api, { db }) => {
 
   api.get(
     '/matches',
-    { schema: { summary: 'List matches', querystring: pageQuery, response: { 200: pageOf(matchSchema) } } },
+    { schema: { summary: 'List matches', ...listSchema(matchSchema) } },
     ({ userId, query }) => listMatches(db, userId, query.cursor),
   );
 

@@ -1,5 +1,5 @@
-import { coachMemorySchema, factInputSchema, pageOf } from '@reply-coach/core/schemas';
-import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
+import { coachMemorySchema, factInputSchema } from '@reply-coach/core/schemas';
+import { type FeatureRoutes, idParams, listSchema, NO_CONTENT } from '../../http/feature.ts';
 import { addFact, clearFacts, deleteFact, editFact, listFacts } from './queries.ts';
 
 export const memoryRoutes: FeatureRoutes = (api, { db }) => {
@@ -7,13 +7,7 @@ export const memoryRoutes: FeatureRoutes = (api, { db }) => {
 
   api.get(
     '/memory',
-    {
-      schema: {
-        summary: 'List what the coach knows',
-        querystring: pageQuery,
-        response: { 200: pageOf(coachMemorySchema) },
-      },
-    },
+    { schema: { summary: 'List what the coach knows', ...listSchema(coachMemorySchema) } },
     ({ userId, query }) => listFacts(db, userId, query.cursor),
   );
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { MAX_PHOTO_BYTES, reencodePhoto } from './reencode.ts';
+import { reencodePhoto } from './reencode.ts';
 
 const picture = (width: number, height: number) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } });
@@ -28,7 +28,6 @@ test.each([
     400,
   ],
   ['half a picture', async () => (await picture(900, 900).jpeg().toBuffer()).subarray(0, 2000), 400],
-  ['too many bytes', async () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 413],
   ['too many pixels', () => picture(8000, 7000).jpeg({ quality: 1 }).toBuffer(), 413],
 ])('%s is refused', async (_name, make, status) => {
   await expect(reencodePhoto(await make())).rejects.toMatchObject({ status });

@@ -2,7 +2,6 @@ import { LIMITS } from '@reply-coach/core';
 import sharp from 'sharp';
 import { ApiError } from '../../apiError.ts';
 
-export const MAX_PHOTO_BYTES = 12 * 1024 * 1024;
 const MAX_PIXELS = 50_000_000;
 const FORMATS = new Set(['jpeg', 'png', 'webp']);
 
@@ -12,7 +11,6 @@ function notAPicture(): never {
 
 /** An upright JPEG within the size limit, with no EXIF or other metadata. Anything else is a 400 or 413. */
 export async function reencodePhoto(bytes: Buffer): Promise<Buffer> {
-  if (bytes.length > MAX_PHOTO_BYTES) throw new ApiError('too_large', 'A photo can be at most 12 MB.');
   if (bytes.length === 0) notAPicture();
 
   // Only the header is read here, so a huge picture is refused before any of it is decoded.

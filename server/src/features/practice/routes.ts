@@ -11,7 +11,7 @@ import {
 import { ApiError } from '../../apiError.ts';
 import { deleteOwned } from '../../db/owned.ts';
 import { practiceChats } from '../../db/schema/practice.ts';
-import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
+import { type FeatureRoutes, idParams, listSchema, NO_CONTENT } from '../../http/feature.ts';
 import { actionRunner, actionSchema } from '../pipeline/index.ts';
 import { requireProfile } from '../profile/queries.ts';
 import { readUsage } from '../usage/queries.ts';
@@ -38,13 +38,7 @@ export const practiceRoutes: FeatureRoutes = (api, dependencies) => {
 
   api.get(
     '/practice/chats',
-    {
-      schema: {
-        summary: 'List practice chats',
-        querystring: pageQuery,
-        response: { 200: pageOf(practiceChatSchema) },
-      },
-    },
+    { schema: { summary: 'List practice chats', ...listSchema(practiceChatSchema) } },
     ({ userId, query }) => listChats(db, userId, query.cursor),
   );
 
@@ -101,8 +95,7 @@ export const practiceRoutes: FeatureRoutes = (api, dependencies) => {
       schema: {
         summary: "List a practice chat's messages",
         params: idParams,
-        querystring: pageQuery,
-        response: { 200: pageOf(practiceMessageSchema) },
+        ...listSchema(practiceMessageSchema),
       },
     },
     ({ userId, params, query }) => listMessages(db, userId, params.id, query.cursor),

@@ -1,14 +1,9 @@
 import { LIMITS } from '@reply-coach/core';
-import {
-  MAX_ENCODED_PHOTO_LENGTH,
-  pageOf,
-  reviewRequestSchema,
-  reviewSchema,
-} from '@reply-coach/core/schemas';
+import { MAX_ENCODED_PHOTO_LENGTH, reviewRequestSchema, reviewSchema } from '@reply-coach/core/schemas';
 import { ApiError } from '../../apiError.ts';
 import { deleteOwned } from '../../db/owned.ts';
 import { profileReviews } from '../../db/schema/reviews.ts';
-import { type FeatureRoutes, idParams, NO_CONTENT, pageQuery } from '../../http/feature.ts';
+import { type FeatureRoutes, idParams, listSchema, NO_CONTENT } from '../../http/feature.ts';
 import { findEntitlement } from '../billing/queries.ts';
 import { actionRunner, actionSchema } from '../pipeline/index.ts';
 import { reviewAction } from './action.ts';
@@ -41,13 +36,7 @@ export const reviewRoutes: FeatureRoutes = (api, dependencies) => {
 
   api.get(
     '/reviews',
-    {
-      schema: {
-        summary: 'List profile reviews',
-        querystring: pageQuery,
-        response: { 200: pageOf(reviewSchema) },
-      },
-    },
+    { schema: { summary: 'List profile reviews', ...listSchema(reviewSchema) } },
     ({ userId, query }) => listReviews(db, userId, query.cursor),
   );
 
