@@ -37,6 +37,7 @@ test('a mistake in the set-up stops it with one line that names the cause', asyn
     expectOneLine(commands.run('start', { DATA_DIR: 'a-file' }), 'DATA_DIR (a-file)'),
     expectOneLine(commands.run('start', {}, '--port', '4000'), 'PORT=4000'),
     expectOneLine(commands.run('grant', {}, 'ana@example.com'), 'Usage'),
+    expectOneLine(commands.run('grant', { DATA_DIR: 'none' }, 'ana@example.com', '30'), 'Set DATABASE_URL'),
   ]);
 });
 
