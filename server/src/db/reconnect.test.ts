@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
 import { POSTGRES_URL } from '../../test/database.ts';
+import { rowsOf } from '../../test/fullAccount.ts';
 import { startPostgres } from '../../test/postgres.ts';
+import { toApiError } from '../http/errors.ts';
 import { openPostgres } from './database.ts';
 
-// Known fault: drizzle keeps a connection whose `begin` failed.
-test.runIf(POSTGRES_URL).fails('connections that died unnoticed do not use up the pool', async () => {
+test.runIf(POSTGRES_URL)('connections that died unnoticed do not use up the pool', async () => {
   const postgres = await startPostgres();
   onTestFinished(postgres.remove);
   const { db, close } = await openPostgres(postgres.url);
@@ -22,5 +23,23 @@ test.runIf(POSTGRES_URL).fails('connections that died unnoticed do not use up th
   await rush();
 
   expect(await rush()).toBe(30);
+  await close();
+});
+
+test.runIf(POSTGRES_URL)('a query that hangs is a 503, and its transaction saves nothing', async () => {
+  const postgres = await startPostgres();
+  onTestFinished(postgres.remove);
+  const { db, close } = await openPostgres(postgres.url, 500);
+  await db.execute(sql`create table marks (mark int)`);
+
+  const failure = await db
+    .transaction(async (tx) => {
+      await tx.execute(sql`insert into marks values (1)`);
+      await tx.execute(sql`select pg_sleep(30)`);
+    })
+    .catch((error: unknown) => error);
+
+  expect(toApiError(failure, { error() {} } as any).status).toBe(503);
+  expect(await db.transaction((tx) => rowsOf(tx, 'select * from marks'))).toEqual([]);
   await close();
 });

@@ -8,7 +8,8 @@ const FOREIGN_KEY_VIOLATION = '23503';
 /** Socket errors, and PostgreSQL's codes for a lost connection, too many of them, or a shutdown. */
 const AWAY_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E\w+UNREACH|08|53300|57P)/;
 /** The driver's own errors for the same have no code. */
-const AWAY_MESSAGE = /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/;
+const AWAY_MESSAGE =
+  /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered a connection error)/;
 
 /** Fastify's and the file server's own. A status on any other error is another service's, not our client's. */
 function isHttpRefusal(error: unknown): error is FastifyError & { statusCode: number } {

@@ -10,7 +10,7 @@ const healthSchema = z.object({ status: z.literal('ok') });
 
 const PING_TIMEOUT_MS = 3000;
 
-/** A database that is cut off, and not shut down, leaves a query waiting for good. */
+/** Gives up sooner than other queries, as a health probe does not wait long. */
 async function ping(db: Database): Promise<void> {
   const timeout = sleep(PING_TIMEOUT_MS, undefined, { ref: false }).then(() => {
     throw Object.assign(new Error('No answer'), { code: 'ETIMEDOUT' });
