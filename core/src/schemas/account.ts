@@ -21,10 +21,10 @@ export const emailStartSchema = z.object({
 export const emailStartedSchema = z.object({ requestSecret: z.string() });
 export type EmailStarted = z.infer<typeof emailStartedSchema>;
 
-export const emailProofSchema = z.union([
-  z.object({ requestSecret: secret, token: secret }),
-  z.object({ requestSecret: secret, code: secret }),
-]);
+export const emailProofSchema = z.union(
+  [z.object({ requestSecret: secret, token: secret }), z.object({ requestSecret: secret, code: secret })],
+  'needs requestSecret, and either token or code',
+);
 export type EmailProof = z.infer<typeof emailProofSchema>;
 
 /** The app hands `hashedNonce` to Apple and sends `nonce` back with the token. */

@@ -101,9 +101,11 @@ export async function perform<Draft, Result extends { id: string }, Part>(
   } catch (error) {
     const failure = error instanceof ModelFailure ? error : undefined;
     const isOutage = failure?.kind === 'timeout' || failure?.kind === 'unavailable';
-    log.warn({ ...budget.spent, failure: failure?.kind, reason: failure?.message }, 'AI action failed');
-    await releaseHold(db, claim.hold, { countsAsAttempt: budget.spent.calls > 0 && !isOutage }).catch(
-      (err: unknown) => log.warn({ err }, 'A hold could not be released, and will lapse'),
+    const wasAsked = budget.spent.calls > 0;
+    if (wasAsked)
+      log.warn({ ...budget.spent, failure: failure?.kind, reason: failure?.message }, 'AI action failed');
+    await releaseHold(db, claim.hold, { countsAsAttempt: wasAsked && !isOutage }).catch((err: unknown) =>
+      log.warn({ err }, 'A hold could not be released, and will lapse'),
     );
     throw failure ? new ApiError(...FAILURES[failure.kind]) : error;
   }
