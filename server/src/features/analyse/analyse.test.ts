@@ -1,7 +1,8 @@
 import { countSignals, type Turn } from '@reply-coach/core';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { lastPromptData, postStreamed, REPLIES } from '../../../test/ai.ts';
-import { startTestServer, type TestServer, type TestUser } from '../../../test/harness.ts';
+import type { TestUser } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 
 /** The user has the even turns. */
 const chatOf = (texts: string[]): Turn[] =>
@@ -23,14 +24,9 @@ const ANSWER = {
   sinceLast: null,
 };
 
-let server: TestServer;
+const server = await serverForFile();
 let user: TestUser;
-beforeAll(async () => void (server = await startTestServer()));
-beforeEach(async () => {
-  server.standIn.reset();
-  user = await server.newUser();
-});
-afterAll(() => server.close());
+beforeEach(async () => void (user = await server.newUser()));
 
 async function analyse(changes: object, transcript = CHAT) {
   server.standIn.behave({ content: JSON.stringify({ ...ANSWER, ...changes }) });

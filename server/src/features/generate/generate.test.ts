@@ -1,15 +1,11 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { generated, lastPromptData, postStreamed, REPLIES } from '../../../test/ai.ts';
-import { PROFILE, startTestServer, type TestServer, type TestUser } from '../../../test/harness.ts';
+import { PROFILE, type TestUser } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 
-let server: TestServer;
+const server = await serverForFile();
 let user: TestUser;
-beforeAll(async () => void (server = await startTestServer()));
-beforeEach(async () => {
-  server.standIn.reset();
-  user = await server.newUser();
-});
-afterAll(() => server.close());
+beforeEach(async () => void (user = await server.newUser()));
 
 const generate = async (input = "haha you're trouble", matchId?: string) =>
   (await user.post('/generate', { input, matchId })).body;

@@ -1,20 +1,16 @@
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { apiClient } from '../../../test/client.ts';
 import { startTestServer, type TestServer, type TestUser } from '../../../test/harness.ts';
+import { serverForFile } from '../../../test/suite.ts';
 import { holds } from '../../db/schema/usage.ts';
 
 const BODY = { input: 'haha you are trouble' };
 const KEY = { 'idempotency-key': 'first tap' };
 
-let server: TestServer;
+const server = await serverForFile();
 let user: TestUser;
-beforeAll(async () => void (server = await startTestServer()));
-beforeEach(async () => {
-  server.standIn.reset();
-  user = await server.newUser();
-});
-afterAll(() => server.close());
+beforeEach(async () => void (user = await server.newUser()));
 
 async function postAndLeave(to: TestServer) {
   const leaving = new AbortController();
