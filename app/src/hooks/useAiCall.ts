@@ -1,24 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Outcome, Usage } from '@reply-coach/core';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useState } from 'react';
 import { failureCode } from '../services/apiError';
 import { queryKeys } from './queryKeys';
 
 interface AiCallOptions<Request, Result> {
+  /** The call is held under this name, so a screen that is left and reopened finds it again. */
+  name: string;
   call: (request: Request, idempotencyKey: string) => Promise<Outcome<Result>>;
   onResult: (result: Result, request: Request) => Promise<void> | void;
   /** For calls that use no message credit, which go ahead when none is left. */
   isUncharged?: boolean;
 }
 
+interface Attempt<Request> {
+  request: Request;
+  key: string;
+}
+
 export interface AiCall<Request> {
   send: (request: Request) => void;
-  /** Sends the last request again. */
+  /** Takes up an attempt from before a restart. Its key collects any answer without paying again. */
+  resume: (attempt: Attempt<Request>) => void;
+  /** Sends the failed request again. */
   retry: () => void;
   /** The request being answered now. */
   pending: Request | undefined;
+  /** The request that `error` is about. */
+  failed: Request | undefined;
   /** Null for a refusal that the paywall has already explained. */
   error: Error | null;
   clearError: () => void;
@@ -33,51 +44,63 @@ const isUsedUp = (usage: Usage | undefined): boolean =>
   usage?.messagesLeft === 0 && Date.now() < Date.parse(usage.resetsAt);
 
 /** What every AI action shares: one call at a time, the paywall, the credit count and a free Retry. */
-export function useAiCall<Request, Result>({
-  call,
-  onResult,
-  isUncharged = false,
-}: AiCallOptions<Request, Result>): AiCall<Request> {
+export function useAiCall<Request, Result>(options: AiCallOptions<Request, Result>): AiCall<Request> {
+  const { name, call, onResult, isUncharged = false } = options;
   const navigation = useNavigation();
   const client = useQueryClient();
-  const isInFlight = useRef(false);
-  // A failed call may have been answered after all; its key collects that answer without paying again.
-  const failed = useRef<{ request: string; key: string } | null>(null);
+  const filters = { mutationKey: [name] };
 
-  const mutation = useMutation({
-    mutationFn: ({ request, key }: { request: Request; key: string }) => call(request, key),
+  const { mutate } = useMutation({
+    ...filters,
+    gcTime: Infinity,
+    mutationFn: ({ request, key }: Attempt<Request>) => call(request, key),
     async onSuccess({ result, usage }, { request }) {
-      failed.current = null;
       client.setQueryData(queryKeys.usage, usage);
       await onResult(result, request);
     },
-    onError(error, { request, key }) {
+    onError(error) {
       const reason = PAYWALL_REASONS[failureCode(error)];
-      failed.current = reason ? null : { request: JSON.stringify(request), key };
       if (reason) navigation.navigate('Paywall', { reason });
       void client.invalidateQueries({ queryKey: queryKeys.usage });
     },
-    onSettled() {
-      isInFlight.current = false;
-    },
   });
+  const [last] = useMutationState({
+    filters,
+    select: ({ state: { status, error, variables } }) => ({
+      status,
+      error,
+      ...(variables as Attempt<Request>),
+    }),
+  });
+  // Typing on hides a failure, but its key is still needed if the same request is sent again.
+  const [dismissed, dismiss] = useState<Error | null>(null);
+  const failure = last?.error && !PAYWALL_REASONS[failureCode(last.error)] ? last : undefined;
+  const shownFailure = failure?.error === dismissed ? undefined : failure;
 
+  function start(attempt: Attempt<Request>): void {
+    if (client.isMutating(filters)) return;
+    const attempts = client.getMutationCache();
+    for (const earlier of attempts.findAll(filters)) attempts.remove(earlier);
+    mutate(attempt);
+  }
   function send(request: Request): void {
-    if (isInFlight.current) return;
-    const retryKey = failed.current?.request === JSON.stringify(request) ? failed.current?.key : undefined;
-    if (!retryKey && !isUncharged && isUsedUp(client.getQueryData(queryKeys.usage))) {
+    // A failed call may have been answered after all.
+    if (failure && JSON.stringify(failure.request) === JSON.stringify(request)) {
+      start({ request, key: failure.key });
+    } else if (!isUncharged && isUsedUp(client.getQueryData(queryKeys.usage))) {
       navigation.navigate('Paywall', { reason: 'limit' });
-      return;
+    } else {
+      start({ request, key: randomUUID() });
     }
-    isInFlight.current = true;
-    mutation.mutate({ request, key: retryKey ?? randomUUID() });
   }
 
   return {
     send,
-    retry: () => mutation.variables && send(mutation.variables.request),
-    pending: mutation.isPending ? mutation.variables.request : undefined,
-    error: PAYWALL_REASONS[failureCode(mutation.error)] ? null : mutation.error,
-    clearError: () => void (mutation.isError && mutation.reset()),
+    resume: start,
+    retry: () => failure && send(failure.request),
+    pending: last?.status === 'pending' ? last.request : undefined,
+    failed: shownFailure?.request,
+    error: shownFailure?.error ?? null,
+    clearError: () => failure && dismiss(failure.error),
   };
 }

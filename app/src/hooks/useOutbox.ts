@@ -1,8 +1,19 @@
 import { cleanText, countCharacters, type Outcome } from '@reply-coach/core';
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useAiCall } from './useAiCall';
 import { useDraft } from './useDraft';
 import { useIsOnline } from './useIsOnline';
+
+/** A message cut off by a restart is taken up again within this time. Later, it goes back into the box. */
+const RESUME_WITHIN_MS = 10 * 60_000;
+
+interface Outgoing {
+  message: string;
+  key: string;
+  sentAt: number;
+  /** The id of the message that it follows. */
+  after: string | undefined;
+}
 
 interface Options<Result> {
   draftKey: string;
@@ -31,25 +42,41 @@ export interface Outbox {
 export function useOutbox<Result>({ draftKey, limit, newestId, call, onResult }: Options<Result>): Outbox {
   const isOnline = useIsOnline();
   const [text, setText] = useDraft(draftKey, '');
-  const [sentAfter, setSentAfter] = useState(newestId);
+  const [outgoing, setOutgoing] = useDraft<Outgoing | null>(`${draftKey}.outgoing`, null);
 
+  function giveBack(message: string): void {
+    setText((typed) => (typed ? `${message}\n${typed}` : message));
+    setOutgoing(undefined);
+  }
   const aiCall = useAiCall({
+    name: draftKey,
     async call(message: string, key) {
-      setSentAfter(newestId);
+      setOutgoing((resumed) => resumed ?? { message, key, sentAt: Date.now(), after: newestId });
       setText((typed) => (cleanText(typed) === message ? '' : typed));
       try {
         return await call(message, key);
       } catch (error) {
-        setText((typed) => (typed ? `${message}\n${typed}` : message));
+        giveBack(message);
         throw error;
       }
     },
-    onResult,
+    async onResult(result) {
+      await onResult(result);
+      setOutgoing(undefined);
+    },
   });
+  const isSending = aiCall.pending !== undefined;
+
+  const recover = useEffectEvent(() => {
+    if (!outgoing || isSending) return;
+    const { message, key, sentAt } = outgoing;
+    if (Date.now() - sentAt < RESUME_WITHIN_MS) aiCall.resume({ request: message, key });
+    else giveBack(message);
+  });
+  useEffect(() => recover(), []);
 
   const message = cleanText(text);
   const excess = Math.max(0, countCharacters(message) - limit);
-  const isSending = aiCall.pending !== undefined;
   const canSend = isOnline && !isSending && message !== '' && excess === 0;
   return {
     text,
@@ -62,7 +89,7 @@ export function useOutbox<Result>({ draftKey, limit, newestId, call, onResult }:
     sendTyped: () => void (canSend && aiCall.send(message)),
     send: aiCall.send,
     isSending,
-    pending: newestId === sentAfter ? aiCall.pending : undefined,
+    pending: outgoing?.after === newestId ? outgoing?.message : undefined,
     error: aiCall.error,
   };
 }

@@ -6,6 +6,7 @@ export interface PagedList<Item> {
   /** Undefined until something has been loaded, now or on an earlier launch. */
   items: Item[] | undefined;
   error: Error | null;
+  hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
   refresh: () => void;
@@ -24,6 +25,7 @@ export function usePagedList<Item>(
   return {
     items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
     error,
+    hasMore: hasNextPage,
     isLoadingMore: isFetchingNextPage,
     loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
     refresh: () => void refetch(),

@@ -30,7 +30,7 @@ const rules = object({
   aiConsent: boolean().required().isTrue(t('profile.consentRequired')),
 });
 
-export interface ProfileValues {
+interface ProfileValues {
   displayName: string;
   gender: string;
   age: string;

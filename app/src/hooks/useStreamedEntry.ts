@@ -5,7 +5,7 @@ import { type AiCall, useAiCall } from './useAiCall';
 import { useDraft } from './useDraft';
 import { useHistoryCache, useHistoryEntry } from './useHistory';
 
-export interface StreamedEntry<Request, Part, Entry> extends AiCall<Request> {
+interface StreamedEntry<Request, Part, Entry> extends AiCall<Request> {
   /** What has arrived of the pending answer. */
   parts: Part[];
   /** The last finished answer, which survives a restart. */
@@ -23,6 +23,7 @@ export function useStreamedEntry<Request, Part, Entry extends HistoryEntry>(
   const [parts, setParts] = useState<Part[]>([]);
 
   const aiCall = useAiCall({
+    name: kind,
     call: (request: Request, idempotencyKey) => call(request, { idempotencyKey, onParts: setParts }),
     async onResult(entry, request) {
       await history.add(entry);

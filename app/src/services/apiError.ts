@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@reply-coach/core';
 
 /** The server's codes, and the two ways of getting no answer from it. */
-export type FailureCode = ErrorCode | 'unreachable' | 'timeout';
+type FailureCode = ErrorCode | 'unreachable' | 'timeout';
 
 export class ApiError extends Error {
   constructor(

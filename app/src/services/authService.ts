@@ -10,7 +10,7 @@ import { api } from './api';
 import { beginSession, endSession } from './sessionService';
 import { createStoredState } from './storedState';
 
-export interface MailRequest extends EmailStarted {
+interface MailRequest extends EmailStarted {
   email: string;
 }
 

@@ -1,4 +1,4 @@
-import type { Capabilities, Entitlement, Plan } from '@reply-coach/core';
+import { type Capabilities, type Entitlement, type Plan, TRIAL_DAYS } from '@reply-coach/core';
 import { accountService } from './accountService';
 import { api } from './api';
 import { ApiError } from './apiError';
@@ -20,7 +20,7 @@ export interface Billing {
 }
 
 const TEST_PLANS: PlanOffer[] = [
-  { id: 'weekly', price: '$4.99', trialDays: 3 },
+  { id: 'weekly', price: '$4.99', trialDays: TRIAL_DAYS },
   { id: 'monthly', price: '$12.99', trialDays: 0 },
   { id: 'yearly', price: '$59.99', trialDays: 0 },
 ];

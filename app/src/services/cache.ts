@@ -54,7 +54,7 @@ function serialize({ clientState, ...stamp }: PersistedClient): string {
   return JSON.stringify({ ...stamp, clientState: { mutations: [], queries } });
 }
 
-export type CacheOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
+type CacheOptions = Omit<PersistQueryClientOptions, 'queryClient'>;
 
 export function cacheOptions(storage: DeviceStorage): CacheOptions {
   return {

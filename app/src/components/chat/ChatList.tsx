@@ -19,13 +19,15 @@ interface Props<Message> {
   typist: string | undefined;
   /** Stands in for a chat with no messages. */
   intro: ReactNode;
+  /** Comes before the first message. */
+  opening?: ReactElement;
   /** Follows the newest message. */
   closing?: ReactElement;
 }
 
 /** A chat with its newest message at the foot. Older pages load as the user scrolls up. */
 export function ChatList<Message extends { id: string }>(props: Props<Message>): ReactNode {
-  const { list, renderItem, pending, typist, intro, closing } = props;
+  const { list, renderItem, pending, typist, intro, opening, closing } = props;
   const { t } = useTranslation();
   const scroll = useRef<FlatList<Message>>(null);
   const isClosed = closing !== undefined;
@@ -64,7 +66,10 @@ export function ChatList<Message extends { id: string }>(props: Props<Message>):
         ) : null
       }
       ListFooterComponent={
-        list.isLoadingMore ? <Skeleton /> : <FailureNotice error={list.error} onRetry={list.refresh} />
+        <Column gap="m">
+          {list.isLoadingMore ? <Skeleton /> : <FailureNotice error={list.error} onRetry={list.refresh} />}
+          {!list.hasMore && opening}
+        </Column>
       }
     />
   );

@@ -2,14 +2,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnalysisResult } from '../../components/analysis/AnalysisResult';
+import { MissingItem } from '../../components/navigation/MissingItem';
 import { StackHeader } from '../../components/navigation/StackHeader';
 import { GenerationResult } from '../../components/replies/GenerationResult';
 import { AppText } from '../../components/shared/AppText';
-import { EmptyState } from '../../components/shared/EmptyState';
 import { IconButton } from '../../components/shared/IconButton';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollBody } from '../../components/shared/ScrollBody';
-import { Unloaded } from '../../components/shared/Unloaded';
 import { useDeleteEntry } from '../../hooks/useDeleteEntry';
 import { useHistory } from '../../hooks/useHistory';
 import { useMatch } from '../../hooks/useMatches';
@@ -21,22 +20,12 @@ export default function HistoryEntryScreen({
   route,
 }: NativeStackScreenProps<RootStackParamList, 'HistoryEntry'>): ReactNode {
   const { t } = useTranslation();
-  const { items, error, refresh } = useHistory();
-  const entry = items?.find(({ id }) => id === route.params.id);
+  const history = useHistory();
+  const entry = history.items?.find(({ id }) => id === route.params.id);
   const alias = useMatch(entry?.matchId)?.alias;
   const { askToDelete } = useDeleteEntry(navigation.goBack);
 
-  if (!entry) {
-    return (
-      <Screen header={<StackHeader title={t('history.title')} />}>
-        {items ? (
-          <EmptyState icon="clock" title={t('failures.not_found')} />
-        ) : (
-          <Unloaded error={error} onRetry={refresh} />
-        )}
-      </Screen>
-    );
-  }
+  if (!entry) return <MissingItem title={t('history.title')} list={history} />;
   const header = (
     <StackHeader title={alias ?? t(`history.${entry.kind}`)}>
       <IconButton icon="trash-2" label={t('history.delete')} onPress={() => askToDelete(entry.id)} />

@@ -2,16 +2,16 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { LIMITS, type Match } from '@reply-coach/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MissingItem } from '../../components/navigation/MissingItem';
 import { StackHeader } from '../../components/navigation/StackHeader';
 import { AppText } from '../../components/shared/AppText';
 import { Card } from '../../components/shared/Card';
-import { EmptyState } from '../../components/shared/EmptyState';
 import { FormField } from '../../components/shared/FormField';
 import { IconButton } from '../../components/shared/IconButton';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollBody } from '../../components/shared/ScrollBody';
 import { SubmitButton } from '../../components/shared/SubmitButton';
-import { useMatch } from '../../hooks/useMatches';
+import { useMatches } from '../../hooks/useMatches';
 import type { RootStackParamList } from '../../types/navigation';
 import { useMatchForm } from './hooks/useMatchForm';
 
@@ -62,13 +62,8 @@ export default function MatchEditorScreen({
   route: { params },
 }: NativeStackScreenProps<RootStackParamList, 'MatchEditor'>): ReactNode {
   const { t } = useTranslation();
-  const match = useMatch(params?.id);
-  if (params?.id && !match) {
-    return (
-      <Screen header={<StackHeader title={t('matches.edit')} />}>
-        <EmptyState icon="users" title={t('failures.not_found')} />
-      </Screen>
-    );
-  }
+  const matches = useMatches();
+  const match = matches.items?.find(({ id }) => id === params?.id);
+  if (params?.id && !match) return <MissingItem title={t('matches.edit')} list={matches} />;
   return <MatchEditor match={match} shouldPick={params?.pick ?? false} />;
 }

@@ -6,14 +6,12 @@ import type { ListRenderItem } from 'react-native';
 import { ChatFrame } from '../../components/chat/ChatFrame';
 import { ChatList } from '../../components/chat/ChatList';
 import { Portrait } from '../../components/chat/Portrait';
-import { StackHeader } from '../../components/navigation/StackHeader';
+import { MissingItem } from '../../components/navigation/MissingItem';
 import { PracticeRow } from '../../components/practice/PracticeRow';
 import { AppText } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
 import { Card } from '../../components/shared/Card';
-import { EmptyState } from '../../components/shared/EmptyState';
 import { Screen } from '../../components/shared/Screen';
-import { Unloaded } from '../../components/shared/Unloaded';
 import { usePracticeChats } from '../../hooks/usePractice';
 import type { RootStackParamList } from '../../types/navigation';
 import { usePracticeChat } from './hooks/usePracticeChat';
@@ -33,12 +31,15 @@ function OpenChat({ chat }: { chat: PracticeChat }): ReactNode {
     ({ item }) => <PracticeRow message={item} name={name} />,
     [name],
   );
+  const profile = (
+    <Card title={temperament}>
+      <AppText>{bio}</AppText>
+    </Card>
+  );
   const intro = (
     <>
       <Portrait name={name} />
-      <Card title={temperament}>
-        <AppText>{bio}</AppText>
-      </Card>
+      {profile}
       <AppText color="secondary" isCentred>
         {t('practice.opening')}
       </AppText>
@@ -59,6 +60,7 @@ function OpenChat({ chat }: { chat: PracticeChat }): ReactNode {
           pending={outbox.pending}
           typist={outbox.pending && name}
           intro={intro}
+          opening={profile}
           closing={isActive ? undefined : <SummaryCard chat={chat} end={end} />}
         />
       </ChatFrame>
@@ -72,16 +74,11 @@ export default function PracticeChatScreen({
   route: RouteProp<RootStackParamList, 'PracticeChat'>;
 }): ReactNode {
   const { t } = useTranslation();
-  const { items, error, refresh } = usePracticeChats();
-  const chat = items?.find(({ id }) => id === route.params.id);
-  if (chat) return <OpenChat key={chat.id} chat={chat} />;
-  return (
-    <Screen header={<StackHeader title={t('tabs.Practice')} />}>
-      {items ? (
-        <EmptyState icon="message-square" title={t('practice.gone')} />
-      ) : (
-        <Unloaded error={error} onRetry={refresh} />
-      )}
-    </Screen>
+  const chats = usePracticeChats();
+  const chat = chats.items?.find(({ id }) => id === route.params.id);
+  return chat ? (
+    <OpenChat key={chat.id} chat={chat} />
+  ) : (
+    <MissingItem title={t('tabs.Practice')} list={chats} />
   );
 }

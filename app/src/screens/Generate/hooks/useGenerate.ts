@@ -51,7 +51,7 @@ export function useGenerate(): Generate {
   const [input, saveInput] = useDraft('chats.generation.input', '');
   const [wasEmpty, setWasEmpty] = useState(false);
   const [match] = usePickedMatch();
-  const { send, retry, pending, parts, entry, error, clearError } = useStreamedEntry<
+  const { send, retry, pending, parts, entry, failed, error, clearError } = useStreamedEntry<
     GenerateRequest,
     GenerationPart,
     Generation
@@ -71,9 +71,7 @@ export function useGenerate(): Generate {
   const arriving = pending && { input: pending.input, replies: assemble(parts) };
   // After a failure, replies to another message would pass for the answer.
   const finished =
-    entry && (!error || entry.input === cleanText(input))
-      ? { input: entry.input, replies: entry }
-      : undefined;
+    entry && (!failed || failed.input === entry.input) ? { input: entry.input, replies: entry } : undefined;
 
   return {
     input,

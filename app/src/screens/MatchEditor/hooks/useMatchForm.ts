@@ -3,8 +3,8 @@ import { LIMITS, type Match, type MatchInput } from '@reply-coach/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { useFeedback } from '../../../contexts/feedback/FeedbackProvider';
 import { queryKeys } from '../../../hooks/queryKeys';
+import { useDeletion } from '../../../hooks/useDeletion';
 import { type Form, optionalTextRule, requiredTextRule, useForm } from '../../../hooks/useForm';
 import { usePickedMatch } from '../../../hooks/useMatches';
 import { useListCache } from '../../../hooks/usePagedList';
@@ -27,7 +27,6 @@ interface MatchForm extends Pick<Form<MatchValues, unknown>, 'field' | 'errors'>
 
 export function useMatchForm(match: Match | undefined, shouldPick: boolean): MatchForm {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
   const navigation = useNavigation();
   const matches = useListCache<Match>(queryKeys.matches);
   const [, pick] = usePickedMatch();
@@ -47,12 +46,9 @@ export function useMatchForm(match: Match | undefined, shouldPick: boolean): Mat
     },
     onSuccess: close,
   });
-  const deleting = useMutation({
-    mutationFn: matchService.delete,
-    async onSuccess(_, id) {
-      close();
-      await matches.remove(id);
-    },
+  const deletion = useDeletion(matchService.delete, (id) => {
+    close();
+    return matches.remove(id);
   });
 
   return {
@@ -65,11 +61,9 @@ export function useMatchForm(match: Match | undefined, shouldPick: boolean): Mat
     async askToDelete() {
       if (!match) return;
       const title = t('matches.deleteTitle', { alias: match.alias });
-      if (await confirm({ title, body: t('matches.deleteBody'), action: t('common.delete') })) {
-        deleting.mutate(match.id);
-      }
+      await deletion.ask({ title, body: t('matches.deleteBody'), action: t('common.delete') }, match.id);
     },
-    isSaving: saving.isPending || deleting.isPending,
-    error: saving.error ?? deleting.error,
+    isSaving: saving.isPending,
+    error: saving.error,
   };
 }

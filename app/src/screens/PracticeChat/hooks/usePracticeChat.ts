@@ -45,16 +45,24 @@ export function usePracticeChat(id: string): PracticeActions {
     await Promise.all([cache.add(...update.messages), chats.replace(update.chat)]);
   }
 
+  const tip = useAiCall({ name: `tip.${id}`, call: practiceService.tip, onResult });
+  const photo = useAiCall({ name: `photo.${id}`, call: practiceService.photo, onResult, isUncharged: true });
+  const end = useAiCall({
+    name: `end.${id}`,
+    call: practiceService.end,
+    onResult: chats.replace,
+    isUncharged: true,
+  });
   const outbox = useOutbox({
     draftKey: practiceDraftKey(id),
     limit: LIMITS.practiceMessage,
     newestId: messages.items?.[0]?.id,
-    call: (text, key) => asIfTyped(practiceService.send(id, text, key)),
+    call(text, key) {
+      for (const { clearError } of [tip, photo, end]) clearError();
+      return asIfTyped(practiceService.send(id, text, key));
+    },
     onResult,
   });
-  const tip = useAiCall({ call: practiceService.tip, onResult });
-  const photo = useAiCall({ call: practiceService.photo, onResult, isUncharged: true });
-  const end = useAiCall({ call: practiceService.end, onResult: chats.replace, isUncharged: true });
 
   const isBusy = outbox.isSending || [tip, photo, end].some(({ pending }) => pending !== undefined);
   return { messages, outbox, tip, photo, end, isBusy };

@@ -49,6 +49,7 @@ export function useOptimizer(): Optimizer {
   const photos = usePickedPhotos();
   const [wasTried, setTried] = useState(false);
   const { send, pending, error } = useAiCall({
+    name: 'review',
     call: reviewService.rate,
     isUncharged: true,
     async onResult(review) {

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCapabilities } from '../../../hooks/useAccount';
 import { appleService } from '../../../services/appleService';
 
-export interface AppleSignIn {
+interface AppleSignIn {
   isOffered: boolean;
   error: Error | null;
   signIn: () => void;
