@@ -51,7 +51,6 @@ test('check 7: a free user can fill in the form, but the result is locked until 
   await expect(field(page, 'Bio')).toHaveValue(BIO);
   await expect(shown(page, 'Your result is locked')).toBeHidden();
   expect(uploads).toEqual([]);
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('base64');
 
   await button(page, 'Rate my profile').click();
   await expect(page.getByTestId('item-score')).toHaveCount(3);
@@ -126,4 +125,17 @@ test('an unfinished form says what is missing, and a failed review keeps it', as
   await button(page, 'Retry').click();
   await expect(shown(page, 'up to 2 minutes')).toBeInViewport();
   await expect(page.getByTestId('item-score')).toHaveCount(1);
+});
+
+test('picked photos outlast a restart, and go at sign-out', async ({ page, open }) => {
+  await open('profile');
+  await addPhotos(page, 3);
+  await button(page, 'Remove photo 1').click();
+  await page.reload();
+  await expect(button(page, /^Remove photo/)).toHaveCount(2);
+
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('base64');
 });

@@ -1,13 +1,13 @@
 import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
-import { useDraftStore } from '../contexts/auth/UserDataProvider';
+import { useUserStores } from '../contexts/auth/UserDataProvider';
 
 /** `undefined` discards the draft. */
 export type SetDraft<Value> = (next: Value | undefined | ((current: Value) => Value)) => void;
 
 /** Like `useState`, but shared by key and kept across restarts until the user signs out. */
 export function useDraft<Value>(key: string, initial: Value): [Value, SetDraft<Value>] {
-  const store = useDraftStore();
+  const store = useUserStores().drafts;
   const [fallback] = useState(initial);
   const value = useStore(store, (drafts) => drafts[key] as Value | undefined);
 
@@ -23,7 +23,7 @@ export function useDraft<Value>(key: string, initial: Value): [Value, SetDraft<V
 
 /** Discards every draft whose key starts with one of the prefixes. */
 export function useDiscardDrafts(): (...prefixes: string[]) => void {
-  const store = useDraftStore();
+  const store = useUserStores().drafts;
   return (...prefixes) => {
     const drafts = Object.entries(store.getState());
     const kept = drafts.filter(([key]) => !prefixes.some((prefix) => key.startsWith(prefix)));

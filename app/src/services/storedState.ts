@@ -7,6 +7,17 @@ export interface StoredState<State> extends StoreApi<State> {
   restored: Promise<void>;
 }
 
+/** Android cannot read back a value over 2 MB, and a browser holds about 5 MB in all. */
+const MOST_CHARACTERS = 1_800_000;
+
+/** Leaves out the largest values until the rest fit, so that one huge paste cannot cost every other draft. */
+function thatFits(state: object): object {
+  const entries = Object.entries(state).map((entry) => ({ entry, size: JSON.stringify(entry).length }));
+  let room = MOST_CHARACTERS;
+  const kept = entries.sort((a, b) => a.size - b.size).filter(({ size }) => (room -= size) >= 0);
+  return Object.fromEntries(kept.map(({ entry }) => entry));
+}
+
 /** State that is kept in memory and mirrored to the device. */
 export function createStoredState<State extends object>(
   name: string,
@@ -14,7 +25,12 @@ export function createStoredState<State extends object>(
   storage: StateStorage = AsyncStorage,
 ): StoredState<State> {
   const store = createStore<State>()(
-    persist(() => initial, { name, storage: createJSONStorage(() => storage), skipHydration: true }),
+    persist(() => initial, {
+      name,
+      storage: createJSONStorage(() => storage),
+      partialize: thatFits,
+      skipHydration: true,
+    }),
   );
   return { ...store, restored: Promise.resolve(store.persist.rehydrate()) };
 }

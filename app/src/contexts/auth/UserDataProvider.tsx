@@ -6,32 +6,39 @@ import { storageFor } from '../../services/sessionService';
 import { createStoredState, type StoredState } from '../../services/storedState';
 import { useRestored } from './hooks/useRestored';
 
-type Drafts = StoredState<Record<string, unknown>>;
+interface UserStores {
+  drafts: StoredState<Record<string, unknown>>;
+  /** Picked for a review. Apart from the drafts, which are written out on every keystroke. */
+  photos: StoredState<{ uris: string[] }>;
+}
 
-const DraftsContext = createContext<Drafts | null>(null);
+const StoresContext = createContext<UserStores | null>(null);
 
-export function useDraftStore(): Drafts {
-  const drafts = use(DraftsContext);
-  if (!drafts) throw new Error('Drafts exist only while someone is signed in');
-  return drafts;
+export function useUserStores(): UserStores {
+  const stores = use(StoresContext);
+  if (!stores) throw new Error('Drafts exist only while someone is signed in');
+  return stores;
 }
 
 /** One user's cache and drafts: shown from the device first, then refreshed. */
 export function UserDataProvider({ session, children }: PropsWithChildren<{ session: Session }>): ReactNode {
-  const [{ client, options, drafts }] = useState(() => {
+  const [{ client, options, stores }] = useState(() => {
     const storage = storageFor(session);
     return {
       client: createQueryClient(),
       options: cacheOptions(storage),
-      drafts: createStoredState<Record<string, unknown>>('drafts', {}, storage),
+      stores: {
+        drafts: createStoredState<Record<string, unknown>>('drafts', {}, storage),
+        photos: createStoredState<{ uris: string[] }>('photos', { uris: [] }, storage),
+      },
     };
   });
-  const draftsRestored = useRestored(drafts);
+  const draftsRestored = useRestored(stores.drafts);
   const refresh = (): void => void client.invalidateQueries();
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={options} onSuccess={refresh}>
-      <DraftsContext value={drafts}>{draftsRestored && children}</DraftsContext>
+      <StoresContext value={stores}>{draftsRestored && children}</StoresContext>
     </PersistQueryClientProvider>
   );
 }

@@ -1,17 +1,19 @@
 import { LIMITS } from '@reply-coach/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { PickedPhotos } from '../../../components/review/PhotoGrid';
+import { useUserStores } from '../../../contexts/auth/UserDataProvider';
 import { useFeedback } from '../../../contexts/feedback/FeedbackProvider';
 import { usePicturePicker } from '../../../hooks/usePicturePicker';
 import { reviewService } from '../../../services/reviewService';
 
-/** Held in memory and not as a draft, since six photos could fill a browser's storage. */
 export function usePickedPhotos(): PickedPhotos {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const pick = usePicturePicker();
-  const [uris, setUris] = useState<string[]>([]);
+  const { photos } = useUserStores();
+  const { uris } = useStore(photos);
   const [isAdding, setAdding] = useState(false);
 
   return {
@@ -23,11 +25,11 @@ export function usePickedPhotos(): PickedPhotos {
       // One at a time: a decoded camera photo takes tens of megabytes.
       for (const { uri } of pictures) {
         const shrunk = await reviewService.shrinkPhoto(uri).catch(() => null);
-        if (shrunk) setUris((before) => [...before, shrunk]);
+        if (shrunk) photos.setState((before) => ({ uris: [...before.uris, shrunk] }));
         else toast(t('pictures.unreadable'));
       }
       setAdding(false);
     },
-    remove: (index) => setUris((before) => before.filter((_, at) => at !== index)),
+    remove: (index) => photos.setState({ uris: uris.filter((_, at) => at !== index) }),
   };
 }
