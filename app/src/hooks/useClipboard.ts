@@ -3,13 +3,15 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../contexts/feedback/FeedbackProvider';
 
-export function useCopy(): (text: string) => Promise<void> {
+/** Says in a toast, and in its answer, whether the text was copied. */
+export function useCopy(): (text: string) => Promise<boolean> {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   return useCallback(
     async (text) => {
       const copied = await Clipboard.setStringAsync(text).catch(() => false);
       toast(t(copied ? 'clipboard.copied' : 'clipboard.copyFailed'));
+      return copied;
     },
     [t, toast],
   );

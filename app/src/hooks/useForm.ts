@@ -33,6 +33,8 @@ export interface Form<Values, Valid> {
   ) => { value: Values[Key]; onChange: (value: Values[Key]) => void; error: string | undefined };
   /** The cleaned values, or null after showing what is wrong. */
   validate: () => Valid | null;
+  /** The form opened with changes that were made earlier and never saved. */
+  isLeftOver: boolean;
   discard: () => void;
 }
 
@@ -44,6 +46,7 @@ export function useForm<Values extends object, Rules extends AnyObjectSchema>(
 ): Form<Values, InferType<Rules>> {
   const [values, setValues] = useDraft(draftKey, initial);
   const [wasSubmitted, setSubmitted] = useState(false);
+  const [isLeftOver, setLeftOver] = useState(() => JSON.stringify(values) !== JSON.stringify(initial));
   const errors = wasSubmitted ? findErrors(rules, values) : {};
 
   return {
@@ -58,8 +61,10 @@ export function useForm<Values extends object, Rules extends AnyObjectSchema>(
       setSubmitted(true);
       return rules.isValidSync(values) ? rules.cast(values) : null;
     },
+    isLeftOver,
     discard() {
       setSubmitted(false);
+      setLeftOver(false);
       setValues(undefined);
     },
   };

@@ -21,6 +21,8 @@ export function usePagedList<Item>(
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    // Sharing matches rows by position, so a new row on top would copy, and redraw, all the others.
+    structuralSharing: false,
   });
   return {
     items: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),

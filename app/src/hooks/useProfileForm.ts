@@ -54,7 +54,10 @@ function valuesOf(profile: Profile | null): ProfileValues {
   };
 }
 
-export interface ProfileForm extends Pick<Form<ProfileValues, unknown>, 'field' | 'errors'> {
+export interface ProfileForm extends Pick<
+  Form<ProfileValues, unknown>,
+  'field' | 'errors' | 'isLeftOver' | 'discard'
+> {
   save: () => void;
   isSaving: boolean;
   error: Error | null;
@@ -79,5 +82,5 @@ export function useProfileForm(profile: Profile | null, onSaved?: () => void): P
     const answers = form.validate();
     if (answers) mutate({ ...answers, timeZone: getCalendars()[0].timeZone ?? 'UTC' });
   }
-  return { field: form.field, errors: form.errors, save, isSaving: isPending, error };
+  return { ...form, save, isSaving: isPending, error };
 }

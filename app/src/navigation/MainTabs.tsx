@@ -47,6 +47,7 @@ export function MainTabs(): ReactNode {
       <OfflineCopies />
       <Tabs.Navigator
         initialRouteName={firstTab}
+        backBehavior="history"
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false }}
         screenListeners={({ route }) => ({ focus: () => setLastTab(route.name) })}

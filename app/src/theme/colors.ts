@@ -14,6 +14,7 @@ const light = {
   accentFill: '#7C57FF',
   accentFillEnd: '#5D3FD3',
   onFill: '#FFFFFF',
+  toastFill: '#242424',
   blueFill: '#2F6FBF',
   greenFill: '#047857',
   amberFill: '#B45309',
@@ -46,13 +47,14 @@ const dark: Palette = {
   placeholder: 'rgba(255, 255, 255, 0.5)',
 
   accentFillEnd: '#6A4DFF',
+  toastFill: '#FFFFFF',
 
   accent: '#A78FFF',
   accentTint: '#332B57',
   error: '#F87171',
-  errorTint: '#2C2C2C',
+  errorTint: '#3D1F1F',
   success: '#34D399',
-  successTint: '#2C2C2C',
+  successTint: '#14352A',
   warning: '#FBBF24',
   warningTint: '#3A2E12',
 };

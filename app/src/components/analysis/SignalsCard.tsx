@@ -1,5 +1,5 @@
 import type { Point, Signals, Speaker } from '@reply-coach/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { t } from '../../i18n';
@@ -51,7 +51,7 @@ function SideKey({ side }: { side: Speaker }): ReactNode {
   );
 }
 
-export function SignalsCard({
+export const SignalsCard = memo(function SignalsCard({
   signals,
   turningPoint,
 }: {
@@ -97,4 +97,4 @@ export function SignalsCard({
       )}
     </Card>
   );
-}
+});

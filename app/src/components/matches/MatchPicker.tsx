@@ -54,7 +54,7 @@ function MatchSheet({ onClose }: { onClose: () => void }): ReactNode {
                 <Avatar size={AVATAR_SIZE} {...(id ? { name: alias } : { icon: 'user', fill: 'outline' })} />
               }
               title={alias}
-              aside={platform}
+              detail={platform}
               trailing={isPicked && <Icon name="check" color="accent" />}
               onPress={closeThen(() => pick(id))}
             />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme';
@@ -12,7 +12,10 @@ import { UsageTag } from './UsageTag';
 const LARGE_TITLE_CHARACTERS = 8;
 
 /** Children are the tab's own icon buttons. */
-export function TabHeader({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+export const TabHeader = memo(function TabHeader({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLong = title.length > LARGE_TITLE_CHARACTERS;
@@ -36,7 +39,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header + spacing.xs, gap: 0, paddingLeft: spacing.l, paddingRight: 6 },

@@ -1,11 +1,9 @@
 import { LIMITS } from '@reply-coach/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
+import { FieldGroup } from '../shared/FieldGroup';
 import { FormField } from '../shared/FormField';
-import { Column } from '../shared/Layout';
 
 interface Props {
   value: string[];
@@ -16,11 +14,7 @@ interface Props {
 export function VoiceSampleFields({ value: samples, onChange, error }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Column gap="xxs">
-        <AppText variant="label">{t('profile.voice')}</AppText>
-        <AppText color="secondary">{t('profile.voiceWhy')}</AppText>
-      </Column>
+    <FieldGroup label={t('profile.voice')} hint={t('profile.voiceWhy')}>
       {samples.map((sample, index) => (
         <FormField
           key={index}
@@ -45,6 +39,6 @@ export function VoiceSampleFields({ value: samples, onChange, error }: Props): R
           onPress={() => onChange([...samples, ''])}
         />
       )}
-    </Card>
+    </FieldGroup>
   );
 }

@@ -31,6 +31,7 @@ export function BlanksSheet({ reply, action, onDone, onClose }: Props): ReactNod
           key={blank}
           isInset
           label={blank.slice(1, -1)}
+          placeholder={t('replies.blankHint')}
           autoFocus={index === 0}
           autoCapitalize="none"
           value={answers[blank] ?? ''}

@@ -1,5 +1,5 @@
 import { cleanText, countCharacters, findBlanks, LIMITS, type ReplyDraft } from '@reply-coach/core';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopy } from '../../hooks/useClipboard';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -30,7 +30,8 @@ interface Props {
 
 type Action = 'copy' | 'use';
 
-export function ReplyCard({ option, entryId, index, isRated, isChosen }: Props): ReactNode {
+export const ReplyCard = memo(function ReplyCard(props: Props): ReactNode {
+  const { option, entryId, index, isRated, isChosen } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const copy = useCopy();
@@ -54,10 +55,10 @@ export function ReplyCard({ option, entryId, index, isRated, isChosen }: Props):
     const fits = countCharacters(reply) <= LIMITS.reply;
     // The field says by how much a reply is too long to save.
     setEditing(action === 'use' && !fits);
-    await copy(reply);
+    const wasCopied = await copy(reply);
     if (action === 'use' && entryId && fits) {
       choice.mutate(
-        { id: entryId, chosenIndex: index, text: reply },
+        { id: entryId, chosenIndex: index, text: reply, wasCopied },
         { onSuccess: () => setEdit(undefined) },
       );
     }
@@ -124,7 +125,7 @@ export function ReplyCard({ option, entryId, index, isRated, isChosen }: Props):
       )}
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   card: { gap: 10, padding: 14, paddingBottom: 10, borderWidth: 2, borderColor: 'transparent' },

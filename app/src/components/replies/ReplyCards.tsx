@@ -6,7 +6,6 @@ import { spacing } from '../../theme';
 import type { RepliesView } from '../../types/results';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
-import { Entrance } from '../shared/Entrance';
 import { Column } from '../shared/Layout';
 import { Skeleton } from '../shared/Skeleton';
 import { SlidingStack } from '../shared/SlidingStack';
@@ -33,15 +32,13 @@ export function ReplyCards({ replies: { id, stance, options, chosenIndex }, expe
     const option = options[index];
     return (
       option && (
-        <Entrance order={isArriving ? 0 : index}>
-          <ReplyCard
-            option={option}
-            entryId={id}
-            index={index}
-            isRated={isRated}
-            isChosen={index === chosenIndex}
-          />
-        </Entrance>
+        <ReplyCard
+          option={option}
+          entryId={id}
+          index={index}
+          isRated={isRated}
+          isChosen={index === chosenIndex}
+        />
       )
     );
   }

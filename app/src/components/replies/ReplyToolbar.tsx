@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MatchPicker } from '../matches/MatchPicker';
 import { Button } from '../shared/Button';
 import { Row } from '../shared/Layout';
 
 /** The top row of Generate and Analyse. */
-export function ReplyToolbar(): ReactNode {
+export const ReplyToolbar = memo(function ReplyToolbar(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
@@ -21,4 +21,4 @@ export function ReplyToolbar(): ReactNode {
       />
     </Row>
   );
-}
+});

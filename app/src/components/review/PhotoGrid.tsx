@@ -3,11 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 import { radius, spacing, themedStyles } from '../../theme';
-import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
 import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
-import { Column } from '../shared/Layout';
+import { FieldGroup } from '../shared/FieldGroup';
 import { Tag } from '../shared/Tag';
 import { Touchable } from '../shared/Touchable';
 
@@ -22,11 +20,7 @@ export function PhotoGrid({ uris, isAdding, add, remove }: PickedPhotos): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Card>
-      <Column gap="xxs">
-        <AppText variant="label">{t('review.photos')}</AppText>
-        <AppText color="secondary">{t('optimizer.photosText', { count: LIMITS.reviewPhotos })}</AppText>
-      </Column>
+    <FieldGroup label={t('review.photos')} hint={t('optimizer.photosText', { count: LIMITS.reviewPhotos })}>
       {uris.length > 0 && (
         <View style={styles.grid}>
           {uris.map((uri, index) => (
@@ -60,7 +54,7 @@ export function PhotoGrid({ uris, isAdding, add, remove }: PickedPhotos): ReactN
           isBusy={isAdding}
         />
       )}
-    </Card>
+    </FieldGroup>
   );
 }
 

@@ -1,9 +1,8 @@
 import { LIMITS, type ProfilePrompt } from '@reply-coach/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
+import { FieldGroup } from '../shared/FieldGroup';
 import { FormField } from '../shared/FormField';
 import { Column } from '../shared/Layout';
 
@@ -20,11 +19,7 @@ export function PromptFields({ value: prompts, onChange, errors }: Props): React
     onChange(prompts.map((pair, at) => (at === index ? { ...pair, ...change } : pair)));
 
   return (
-    <Card>
-      <Column gap="xxs">
-        <AppText variant="label">{t('optimizer.prompts')}</AppText>
-        <AppText color="secondary">{t('optimizer.promptsText', { count: LIMITS.prompts })}</AppText>
-      </Column>
+    <FieldGroup label={t('optimizer.prompts')} hint={t('optimizer.promptsText', { count: LIMITS.prompts })}>
       {prompts.map(({ prompt, answer }, index) => (
         <Column key={index} gap="xs">
           <FormField
@@ -62,6 +57,6 @@ export function PromptFields({ value: prompts, onChange, errors }: Props): React
           onPress={() => onChange([...prompts, { prompt: '', answer: '' }])}
         />
       )}
-    </Card>
+    </FieldGroup>
   );
 }

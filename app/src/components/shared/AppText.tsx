@@ -18,7 +18,7 @@ export function AppText({
   style,
   ...text
 }: Props): ReactNode {
-  const look = { color: useColors()[color], flexShrink: 1 };
+  const look = { color: useColors()[color], flexShrink: 1, maxWidth: '100%' } as const;
   return (
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { radius, sizes, themedStyles } from '../../theme';
+import { radius, sizes, spacing, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -19,7 +19,7 @@ export function Chip({ label, isSelected, onPress }: Props): ReactNode {
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      <AppText variant="strong" color={isSelected ? 'onFill' : 'secondary'} numberOfLines={1}>
+      <AppText variant="strong" color={isSelected ? 'onFill' : 'text'} numberOfLines={1}>
         {label}
       </AppText>
     </Touchable>
@@ -30,9 +30,11 @@ const useStyles = themedStyles((colors) => ({
   chip: {
     height: sizes.touch,
     maxWidth: '100%',
-    paddingHorizontal: 18,
+    paddingHorizontal: spacing.l,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     borderRadius: radius.pill,
     backgroundColor: colors.muted,
   },
-  selected: { backgroundColor: colors.accentFill },
+  selected: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 }));

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { Button } from './Button';
-import { Row } from './Layout';
 import { Notice } from './Notice';
 
 interface Props {
@@ -18,18 +16,13 @@ export function FailureNotice({ error, onRetry }: Props): ReactNode {
   const isOnline = useIsOnline();
   if (!error) return null;
   return (
-    <Notice tone="error" icon="alert-circle" text={describe(error)}>
-      {onRetry && (
-        <Row>
-          <Button
-            isSmall
-            icon="refresh-cw"
-            label={t('common.retry')}
-            onPress={onRetry}
-            disabled={!isOnline}
-          />
-        </Row>
-      )}
-    </Notice>
+    <Notice
+      tone="error"
+      icon="alert-circle"
+      text={describe(error)}
+      action={
+        onRetry && { icon: 'refresh-cw', label: t('common.retry'), onPress: onRetry, disabled: !isOnline }
+      }
+    />
   );
 }

@@ -25,7 +25,7 @@ export function ListRow(props: Props): ReactNode {
     <Touchable {...touchable} onPress={() => onPress()} style={styles.row}>
       {leading}
       <Column fills>
-        <Row spreads>
+        <Row spreads style={styles.top}>
           <AppText variant="label" color={titleColor} numberOfLines={2}>
             {title}
           </AppText>
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.l,
     paddingVertical: spacing.m,
   },
-  aside: { flexShrink: 0, maxWidth: '50%' },
+  top: { alignItems: 'baseline' },
+  aside: { flexShrink: 0, maxWidth: '40%' },
 });

@@ -1,7 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, type Tone, tones, useColors } from '../../theme';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 
@@ -10,10 +11,11 @@ interface Props {
   icon: IconName;
   title?: string;
   text?: string | null;
+  action?: ComponentProps<typeof Button>;
 }
 
 /** A tinted card for something that the user should read before going on. */
-export function Notice({ tone, icon, title, text, children }: PropsWithChildren<Props>): ReactNode {
+export function Notice({ tone, icon, title, text, action, children }: PropsWithChildren<Props>): ReactNode {
   const { ink, tint } = tones[tone];
   const colors = useColors();
   return (
@@ -32,6 +34,11 @@ export function Notice({ tone, icon, title, text, children }: PropsWithChildren<
         )}
         {text ? <AppText>{text}</AppText> : null}
         {children}
+        {action && (
+          <View style={styles.action}>
+            <Button isSmall {...action} />
+          </View>
+        )}
       </Column>
     </View>
   );
@@ -40,4 +47,5 @@ export function Notice({ tone, icon, title, text, children }: PropsWithChildren<
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.m, padding: spacing.l, borderRadius: radius.card },
   icon: { paddingTop: spacing.xxs },
+  action: { alignItems: 'flex-start', marginTop: spacing.s },
 });

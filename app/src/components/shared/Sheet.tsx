@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '../../hooks/useBrowserBack';
 import { radius, sizes, spacing, themedStyles } from '../../theme';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
@@ -22,6 +23,7 @@ export function Sheet({ title, onClose, isFlush, scrollRef, children }: PropsWit
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  useBrowserBack(onClose);
   const margins = { marginTop: top + sizes.header, marginBottom: Math.max(bottom, spacing.s) };
   return (
     <Modal

@@ -50,6 +50,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: spacing.l,
     paddingVertical: 10,
     borderRadius: radius.card,
-    backgroundColor: colors.text,
+    backgroundColor: colors.toastFill,
   },
 }));

@@ -23,7 +23,7 @@ export default function AnalyseScreen(): ReactNode {
       {stage === 'preview' && <PreviewStage analyse={analyse} />}
       {analysis && (
         <ScrollBody>
-          <Row spreads>
+          <Row spreads wraps gap="xxs">
             <Button
               isSmall
               kind="plain"
@@ -32,7 +32,7 @@ export default function AnalyseScreen(): ReactNode {
               onPress={analyse.stepBack}
               disabled={isPending}
             />
-            <Row gap="xs">
+            <Row gap="xxs">
               <IconButton
                 icon="clock"
                 size={18}

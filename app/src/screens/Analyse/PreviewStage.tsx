@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SignalsCard } from '../../components/analysis/SignalsCard';
 import { MatchPicker } from '../../components/matches/MatchPicker';
+import { AppText } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
 import { FailureNotice } from '../../components/shared/FailureNotice';
 import { Row } from '../../components/shared/Layout';
@@ -28,6 +29,8 @@ export function PreviewStage({ analyse }: { analyse: Analyse }): ReactNode {
   const signals = useMemo(() => countSignals(turns), [turns]);
   const length = transcriptLength(turns);
   const isTooLong = length > LIMITS.conversation;
+  // Said beside the button, since its cause may have scrolled out of sight.
+  const hindrance = isTooLong ? 'analyse.shortenFirst' : question && 'analyse.answerFirst';
 
   return (
     <>
@@ -57,13 +60,11 @@ export function PreviewStage({ analyse }: { analyse: Analyse }): ReactNode {
             tone="warning"
             icon="scissors"
             text={t('analyse.tooLong', { length, limit: LIMITS.conversation })}
-          >
-            <Button
-              isSmall
-              label={t('analyse.keepNewest', { count: keepNewest(turns).length })}
-              onPress={corrections.trimToNewest}
-            />
-          </Notice>
+            action={{
+              label: t('analyse.keepNewest', { count: keepNewest(turns).length }),
+              onPress: corrections.trimToNewest,
+            }}
+          />
         )}
         {question && (
           <SideQuestionCard question={question} firstTurn={turns[0]} onAnswer={corrections.answer} />
@@ -73,10 +74,15 @@ export function PreviewStage({ analyse }: { analyse: Analyse }): ReactNode {
       </ScrollBody>
       <View style={[styles.dock, { marginBottom }]}>
         <FailureNotice error={analyse.error} />
+        {hindrance && (
+          <AppText variant="caption" color="secondary" isCentred>
+            {t(hindrance)}
+          </AppText>
+        )}
         <Button
           label={analyse.error ? t('common.retry') : t('analyse.send')}
           onPress={analyse.send}
-          disabled={!isOnline || isTooLong || question !== null}
+          disabled={!isOnline || hindrance !== null}
         />
       </View>
     </>

@@ -6,6 +6,7 @@ import { ProfileFields } from '../../components/profile/ProfileFields';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollBody } from '../../components/shared/ScrollBody';
 import { SubmitButton } from '../../components/shared/SubmitButton';
+import { UnsavedNotice } from '../../components/shared/UnsavedNotice';
 import { useProfile } from '../../hooks/useAccount';
 import { useProfileForm } from '../../hooks/useProfileForm';
 
@@ -15,6 +16,7 @@ export default function EditProfileScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title={t('settings.answers')} />}>
       <ScrollBody>
+        <UnsavedNotice form={form} />
         <ProfileFields form={form} />
         <SubmitButton label={t('common.save')} form={form} />
       </ScrollBody>

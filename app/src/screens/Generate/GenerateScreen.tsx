@@ -10,7 +10,6 @@ import { Button } from '../../components/shared/Button';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { Entrance } from '../../components/shared/Entrance';
 import { FailureNotice } from '../../components/shared/FailureNotice';
-import { IconButton } from '../../components/shared/IconButton';
 import { Column } from '../../components/shared/Layout';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollBody } from '../../components/shared/ScrollBody';
@@ -72,7 +71,13 @@ export default function GenerateScreen(): ReactNode {
             {...shown}
             inputLines={2}
             action={
-              <IconButton icon="edit" color="accent" label={t('generate.another')} onPress={startAnother} />
+              <Button
+                isSmall
+                kind="tinted"
+                icon="plus"
+                label={t('generate.another')}
+                onPress={startAnother}
+              />
             }
           />
         )}

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { looksLikeConversation } from '@reply-coach/core';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/shared/Button';
-import { Row } from '../../components/shared/Layout';
 import { Notice } from '../../components/shared/Notice';
 import { useConversationDraft } from '../../hooks/useConversationDraft';
 
@@ -25,10 +23,7 @@ export function WholeChatOffer({ text }: { text: string }): ReactNode {
       icon="activity"
       title={t('generate.wholeChatTitle')}
       text={t('generate.wholeChatText')}
-    >
-      <Row>
-        <Button isSmall label={t('generate.openInAnalyse')} onPress={open} />
-      </Row>
-    </Notice>
+      action={{ label: t('generate.openInAnalyse'), onPress: open }}
+    />
   );
 }

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/shared/IconButton';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollBody } from '../../components/shared/ScrollBody';
 import { SubmitButton } from '../../components/shared/SubmitButton';
+import { UnsavedNotice } from '../../components/shared/UnsavedNotice';
 import { useMatches } from '../../hooks/useMatches';
 import type { RootStackParamList } from '../../types/navigation';
 import { useMatchForm } from './hooks/useMatchForm';
@@ -26,6 +27,7 @@ function MatchEditor({ match, shouldPick }: { match: Match | undefined; shouldPi
   return (
     <Screen header={header}>
       <ScrollBody>
+        <UnsavedNotice form={form} />
         <FormField
           label={t('matches.alias')}
           placeholder={t('matches.aliasHint')}

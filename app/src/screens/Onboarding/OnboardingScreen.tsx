@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { AppText } from '../../components/shared/AppText';
 import { Button } from '../../components/shared/Button';
-import { Card } from '../../components/shared/Card';
 import { Checkbox } from '../../components/shared/Checkbox';
 import { Entrance } from '../../components/shared/Entrance';
+import { FieldGroup } from '../../components/shared/FieldGroup';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollBody } from '../../components/shared/ScrollBody';
 import { SubmitButton } from '../../components/shared/SubmitButton';
@@ -27,11 +27,9 @@ export default function OnboardingScreen(): ReactNode {
           <AppText color="secondary">{t('profile.onboardingText')}</AppText>
         </Entrance>
         <ProfileFields form={form} />
-        <Card>
-          <AppText variant="label">{t('profile.consentTitle')}</AppText>
-          <AppText color="secondary">{t('profile.consentText')}</AppText>
+        <FieldGroup label={t('profile.consentTitle')} hint={t('profile.consentText')}>
           <Checkbox label={t('profile.consent')} {...form.field('aiConsent')} />
-        </Card>
+        </FieldGroup>
         <SubmitButton label={t('profile.finish')} form={form} />
         <Button isSmall kind="quiet" label={t('settings.signOut')} onPress={signOut} />
       </ScrollBody>

@@ -47,7 +47,7 @@ export default function PracticeScreen(): ReactNode {
     </Card>
   );
   const heading = (
-    <Row spreads style={styles.card}>
+    <Row spreads style={[styles.card, { marginTop: spacing.xs }]}>
       <AppText variant="heading" level={2}>
         {t('practice.yourChats')}
       </AppText>

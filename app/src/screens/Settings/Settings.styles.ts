@@ -7,6 +7,6 @@ export const TEXT_INSET = spacing.l + DISC_SIZE + 14;
 
 export const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs, padding: spacing.xl },
-  name: { marginTop: spacing.s, maxWidth: '100%' },
-  account: { marginBottom: spacing.xs, maxWidth: '100%' },
+  name: { marginTop: spacing.s },
+  account: { marginBottom: spacing.xs },
 });

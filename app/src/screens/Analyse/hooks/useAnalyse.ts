@@ -1,10 +1,4 @@
-import {
-  type AnalyseRequest,
-  type Analysis,
-  type AnalysisPart,
-  countSignals,
-  type Turn,
-} from '@reply-coach/core';
+import { type AnalyseRequest, type Analysis, type AnalysisPart, countSignals } from '@reply-coach/core';
 import { useMemo } from 'react';
 import { type ConversationDraft, useConversationDraft } from '../../../hooks/useConversationDraft';
 import { usePickedMatch } from '../../../hooks/useMatches';
@@ -23,14 +17,11 @@ export interface Analyse {
   startOver: () => void;
 }
 
-function assemble(transcript: Turn[], parts: AnalysisPart[]): AnalysisView {
-  const view: AnalysisView = {
-    transcript,
-    signals: countSignals(transcript),
-    didWell: [],
-    toFix: [],
-    options: [],
-  };
+function assemble(
+  counted: Pick<AnalysisView, 'transcript' | 'signals'>,
+  parts: AnalysisPart[],
+): AnalysisView {
+  const view: AnalysisView = { ...counted, didWell: [], toFix: [], options: [] };
   for (const part of parts) {
     if (part.type === 'option') view.options.push(part.option);
     else if (part.type === 'didWell') view.didWell.push(part.point);
@@ -51,11 +42,16 @@ export function useAnalyse(): Analyse {
     'analysis',
     replyService.analyse,
     // Another chat may have been opened from Generate in the meantime.
-    ({ transcript }) =>
-      setDraft((current) => (current.turns === transcript ? { ...current, stage: 'result' } : current)),
+    (sent) =>
+      setDraft((current) => (current.turns === sent.transcript ? { ...current, stage: 'result' } : current)),
   );
 
-  const arriving = useMemo(() => pending && assemble(pending.transcript, parts), [pending, parts]);
+  const transcript = pending?.transcript;
+  const counted = useMemo(
+    () => transcript && { transcript, signals: countSignals(transcript) },
+    [transcript],
+  );
+  const arriving = counted && assemble(counted, parts);
   const finished = draft.stage === 'result' ? entry : undefined;
   const analysis = finished ?? arriving;
 

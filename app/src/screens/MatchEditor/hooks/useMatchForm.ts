@@ -18,7 +18,7 @@ const rules = object({
 
 type MatchValues = Record<'alias' | 'platform' | 'notes', string>;
 
-interface MatchForm extends Pick<Form<MatchValues, unknown>, 'field' | 'errors'> {
+interface MatchForm extends Pick<Form<MatchValues, unknown>, 'field' | 'errors' | 'isLeftOver' | 'discard'> {
   save: () => void;
   askToDelete: () => Promise<void>;
   isSaving: boolean;
@@ -52,8 +52,7 @@ export function useMatchForm(match: Match | undefined, shouldPick: boolean): Mat
   });
 
   return {
-    field: form.field,
-    errors: form.errors,
+    ...form,
     save() {
       const valid = form.validate();
       if (valid) saving.mutate({ ...valid, platform: valid.platform || null });
