@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { button, expect, expectAccessible, field, shown, test } from './test/fixtures.ts';
-import { cards, CHAT, previewChat } from './test/steps.ts';
+import { cards, CHAT, openTab, previewChat } from './test/steps.ts';
 
 const SCREENS = resolve(import.meta.dirname, '../eval/cases/screens');
 const READING = { timeout: 60_000 };
@@ -64,6 +64,7 @@ test('corrections reach the model and outlast a failure and a restart', async ({
   await open('analyse');
   await previewChat(page, 'Ash: one\nBlake: two\nAsh: three\nBlake: four');
   await expect(button(page, 'Analyse chat')).toBeDisabled();
+  await expect(shown(page, 'First say which one is you')).toBeInViewport();
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Blake' }).click();
   await expect(turns(page, 'me')).toHaveText(['two', 'four']);
@@ -121,6 +122,7 @@ test('a chat over the limit offers to keep its newest part', async ({ page, user
   await previewChat(page, lines.join('\n'));
   await expect(shown(page, 'This chat has 10,000 characters')).toBeVisible();
   await expect(button(page, 'Analyse chat')).toBeDisabled();
+  await expect(shown(page, 'First shorten the chat')).toBeInViewport();
   await button(page, 'Keep the newest 80 messages').click();
   await button(page, 'Analyse chat').click();
   await expect(shown(page, '14 left')).toBeVisible();
@@ -199,4 +201,17 @@ test('too many pictures, and a picture with no chat, are told why', async ({ pag
   await expect(shown(page, 'Pick up to 5 pictures.')).toBeVisible();
   await importPictures(page, 'Screenshots', picture);
   await expect(shown(page, 'No chat messages were found in that picture')).toBeVisible(READING);
+});
+
+test('a paste too large for the device to keep costs no other draft', async ({ page, open }) => {
+  const years = `Me: ${'la '.repeat(300)}\nHer: ${'ha '.repeat(300)}\n`.repeat(1200);
+  await open('analyse');
+  await page.evaluate((text) => navigator.clipboard.writeText(text), years);
+  await button(page, 'Paste').click();
+  await expect(button(page, /^Keep the newest/)).toBeVisible();
+
+  await openTab(page, 'Generate');
+  await field(page, 'Their message').fill('still here');
+  await page.reload();
+  await expect(field(page, 'Their message')).toHaveValue('still here');
 });

@@ -120,3 +120,33 @@ test('facts can be added, edited and cleared, and a duplicate is ignored', async
   await expect(shown(page, 'Nothing yet')).toBeVisible();
   expect((await user.get('/memory')).body.items).toEqual([]);
 });
+
+test('a restart in mid-send still shows the message and its answer, for one credit', async ({
+  page,
+  server,
+  open,
+}) => {
+  await open('coach');
+  server.standIn.queue({ firstTokenMs: 4000 });
+  await ask(page, 'should I double text?');
+  await expect.poll(() => server.standIn.prompts.length).toBe(1);
+  await page.reload();
+
+  await expect(shown(page, 'should I double text?')).toBeVisible();
+  await expect(shown(page, 'Keep it short')).toBeVisible();
+  await expect(shown(page, '14 left')).toBeVisible();
+  await expect(shown(page, 'should I double text?')).toHaveCount(1);
+  expect(server.standIn.prompts).toHaveLength(1);
+});
+
+test('a message cut off long ago goes back into the box, unsent', async ({ page, server, open }) => {
+  await open('coach');
+  const sending = new Promise((reached) => page.route('/coach/message', reached, { times: 1 }));
+  await ask(page, 'should I double text?');
+  await sending;
+  await page.clock.setSystemTime(Date.now() + 3_600_000);
+  await page.reload();
+
+  await expect(field(page, 'Message')).toHaveValue('should I double text?');
+  expect(server.standIn.prompts).toEqual([]);
+});

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TestUser } from '../server/test/harness.ts';
 import { button, expect, expectAccessible, field, shown, test } from './test/fixtures.ts';
+import { openTab } from './test/steps.ts';
 
 const score = (page: Page) => page.getByRole('meter', { name: 'Relationship score' });
 const startChat = async (user: TestUser) =>
@@ -106,4 +107,49 @@ test('a chat that was never opened here reads offline', async ({ page, user, ope
   await button(page, /^Maya/).click();
   await expect(shown(page, 'how old is the dog?')).toBeVisible();
   await expect(button(page, 'Coach tip')).toBeDisabled();
+});
+
+test('a message stays in sight when the chat is left and reopened in mid-send', async ({
+  page,
+  server,
+  user,
+  open,
+}) => {
+  await open(`practice/${await startChat(user)}`);
+  server.standIn.queue({ firstTokenMs: 5000 });
+  await field(page, 'Message').fill('how old is the dog?');
+  await button(page, 'Send').click();
+  await button(page, 'Back').click();
+  await openTab(page, 'Practice');
+  await button(page, /^Maya/).click();
+
+  await expect(page.getByRole('progressbar', { name: 'Maya is typing' })).toBeVisible();
+  await expect(shown(page, 'how old is the dog?')).toBeVisible();
+  await field(page, 'Message').fill('hello?');
+  await expect(button(page, 'Send')).toBeDisabled();
+
+  await expect(shown(page, 'Score +6')).toBeVisible();
+  await expect(shown(page, 'how old is the dog?')).toHaveCount(1);
+  await expect(shown(page, 'Ranking every dumpling place')).toBeVisible();
+});
+
+test('a send that fails after the chat was left is back in the box, with the reason', async ({
+  page,
+  server,
+  user,
+  open,
+}) => {
+  await open(`practice/${await startChat(user)}`);
+  server.standIn.queue({ firstTokenMs: 1500, content: 'no answer' }, { mode: 'garbage' });
+  await field(page, 'Message').fill('how old is the dog?');
+  const failing = page.waitForResponse('**/message');
+  await button(page, 'Send').click();
+  await button(page, 'Back').click();
+  await failing;
+  await openTab(page, 'Practice');
+  await button(page, /^Maya/).click();
+
+  await expect(field(page, 'Message')).toHaveValue('how old is the dog?');
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'Score +6')).toBeVisible();
 });

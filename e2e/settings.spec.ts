@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { button, expect, expectAccessible, field, shown, test } from './test/fixtures.ts';
-import { cards, getReplies } from './test/steps.ts';
+import { cards, getReplies, openTab } from './test/steps.ts';
 
 const confirm = (page: Page, name: string) => page.getByRole('dialog').getByRole('button', { name }).click();
 
@@ -98,4 +98,43 @@ test('signing out ends the session on the server too', async ({ page, user, open
   await confirm(page, 'Sign out');
   await expect(field(page, 'E-mail')).toBeVisible();
   await expect.poll(async () => (await user.get('/usage')).status).toBe(401);
+});
+
+test('changes that were left unsaved say so, and can be discarded', async ({ page, open }) => {
+  await open('settings');
+  await button(page, 'Your answers').click();
+  await field(page, 'Coach name').fill('Ada');
+  await expect(button(page, 'Discard changes')).toBeHidden();
+  await button(page, 'Back').click();
+
+  await button(page, 'Your answers').click();
+  await expect(field(page, 'Coach name')).toHaveValue('Ada');
+  await expectAccessible(page);
+  await button(page, 'Discard changes').click();
+  await expect(field(page, 'Coach name')).toHaveValue('Milo');
+});
+
+test('a match that could not be loaded is not called gone', async ({ page, user, open }) => {
+  const { id } = (await user.post('/matches', { alias: 'Canoe', notes: '' })).body;
+  await page.route('/matches', (route) => route.abort());
+  await open(`match/${id}`);
+  await expect(shown(page, 'Couldn’t load this')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(field(page, 'Name or alias')).toHaveValue('Canoe');
+});
+
+test('the browser’s Back retraces tabs and screens, and closes an open question', async ({ page, open }) => {
+  await open('coach');
+  await openTab(page, 'Generate');
+  await openTab(page, 'Analyse');
+  await button(page, 'Settings').click();
+  await button(page, 'Delete account').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(field(page, 'The conversation')).toBeVisible();
+  await page.goBack();
+  await expect(field(page, 'Their message')).toBeVisible();
 });
