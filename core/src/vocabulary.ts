@@ -32,7 +32,6 @@ export type InterestedIn = (typeof INTERESTED_IN)[number];
 export type Goal = (typeof GOALS)[number];
 export type Plan = (typeof PLANS)[number];
 export type Speaker = (typeof SPEAKERS)[number];
-export type Style = (typeof STYLES)[number];
 export type Stance = (typeof STANCES)[number];
 export type Interest = (typeof INTERESTS)[number];
 export type Trend = (typeof TRENDS)[number];

@@ -59,7 +59,6 @@ const fixSchema = pointSchema.extend({ rewrite: z.string().nullable() });
 export type Fix = z.infer<typeof fixSchema>;
 
 const flagEvidenceSchema = z.object({ flag: z.enum(FLAGS), by: z.enum(SPEAKERS), turn: turnNumber });
-export type FlagEvidence = z.infer<typeof flagEvidenceSchema>;
 
 const readingSchema = z.object({
   interest: z.enum(INTERESTS),
