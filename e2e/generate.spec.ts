@@ -84,6 +84,34 @@ test('Retry after a lost answer collects it without a second charge', async ({ p
   expect(server.standIn.prompts).toHaveLength(1);
 });
 
+test('a lost answer is also collected by typing the same message again', async ({ page, server, open }) => {
+  await open('generate');
+  await page.route('/generate', async (route) => void (await route.fetch(), await route.abort()), {
+    times: 1,
+  });
+  await getReplies(page, 'hey');
+  await expect(button(page, 'Retry')).toBeVisible();
+  await button(page, 'Clear').click();
+  await expect(button(page, 'Retry')).toBeHidden();
+
+  await getReplies(page, 'hey');
+  await expect(cards(page)).toHaveCount(4);
+  expect(server.standIn.prompts).toHaveLength(1);
+});
+
+test('at the fair-use cap a premium user is asked to slow down, with no paywall', async ({
+  page,
+  server,
+  open,
+}) => {
+  const user = await server.newUser({ premium: true });
+  await server.setUsage(user, { messagesUsed: 500 });
+  await open('generate', user);
+  await getReplies(page, 'hey');
+  await expect(shown(page, 'Time to slow down')).toBeInViewport();
+  await expect(field(page, 'Their message')).toHaveValue('hey');
+});
+
 test('cards stream in, copy on arrival, and wait for the thumb before taking their ranks', async ({
   page,
   server,
@@ -172,6 +200,16 @@ test('a warning comes without styles or percentages, and a refusal without repli
   await expect(cards(page)).toHaveCount(4);
   expect((await cards(page).allInnerTexts()).join()).not.toMatch(/%|Flirty|Best/);
   await expectAccessible(page);
+});
+
+test('the box grows with a longer message, up to six lines', async ({ page, open }) => {
+  await open('generate');
+  const box = field(page, 'Their message');
+  const heightWith = async (lines: number) => {
+    await box.fill(Array(lines).fill('line').join('\n'));
+    return box.evaluate((element) => element.clientHeight);
+  };
+  expect([await heightWith(1), await heightWith(5), await heightWith(9)]).toEqual([72, 120, 144]);
 });
 
 test('text over the limit is kept whole and not sent', async ({ page, server, open }) => {

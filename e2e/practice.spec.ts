@@ -29,6 +29,7 @@ test('check 5: rudeness lowers the score from 20, shows the change, and stops at
   await expect(shown(page, /^-8$/)).toBeVisible();
   for (let count = 0; count < 4; count++) await send(page, 'still boring');
   await expect(score(page)).toHaveAttribute('aria-valuenow', '0');
+  await expect(shown(page, 'Score unchanged').first()).toBeVisible();
   await expect(shown(page, 'Maya stopped replying')).toBeVisible();
   await expect(field(page, 'Message')).toBeHidden();
   await button(page, 'See what went wrong').click();
@@ -152,4 +153,19 @@ test('a send that fails after the chat was left is back in the box, with the rea
   await expect(field(page, 'Message')).toHaveValue('how old is the dog?');
   await button(page, 'Retry').click();
   await expect(shown(page, 'Score +6')).toBeVisible();
+});
+
+test('a failed tip is forgotten once the chat has moved on', async ({ page, server, user, open }) => {
+  await open(`practice/${await startChat(user)}`);
+  await send(page, 'how old is the dog?');
+  server.standIn.queue({ mode: 'garbage' }, { mode: 'garbage' });
+  await button(page, 'Coach tip').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await send(page, 'and what is his name?');
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Practice');
+  await button(page, /^Maya/).click();
+  await expect(button(page, 'Coach tip')).toBeEnabled();
+  await expect(button(page, 'Retry')).toBeHidden();
 });

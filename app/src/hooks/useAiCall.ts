@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Outcome, Usage } from '@reply-coach/core';
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { failureCode } from '../services/apiError';
 import { queryKeys } from './queryKeys';
 
@@ -72,21 +72,27 @@ export function useAiCall<Request, Result>(options: AiCallOptions<Request, Resul
       ...(variables as Attempt<Request>),
     }),
   });
-  // Typing on hides a failure, but its key is still needed if the same request is sent again.
-  const [dismissed, dismiss] = useState<Error | null>(null);
   const failure = last?.error && !PAYWALL_REASONS[failureCode(last.error)] ? last : undefined;
-  const shownFailure = failure?.error === dismissed ? undefined : failure;
+  // A failure that is no longer shown, whose key is still needed if the same request is sent again.
+  const cleared = useRef<Attempt<Request>>(undefined);
 
+  function forgetLast(): void {
+    const attempts = client.getMutationCache();
+    for (const attempt of attempts.findAll(filters)) {
+      if (attempt.state.status !== 'pending') attempts.remove(attempt);
+    }
+  }
   function start(attempt: Attempt<Request>): void {
     if (client.isMutating(filters)) return;
-    const attempts = client.getMutationCache();
-    for (const earlier of attempts.findAll(filters)) attempts.remove(earlier);
+    forgetLast();
+    cleared.current = undefined;
     mutate(attempt);
   }
   function send(request: Request): void {
     // A failed call may have been answered after all.
-    if (failure && JSON.stringify(failure.request) === JSON.stringify(request)) {
-      start({ request, key: failure.key });
+    const earlier = failure ?? cleared.current;
+    if (earlier && JSON.stringify(earlier.request) === JSON.stringify(request)) {
+      start({ request, key: earlier.key });
     } else if (!isUncharged && isUsedUp(client.getQueryData(queryKeys.usage))) {
       navigation.navigate('Paywall', { reason: 'limit' });
     } else {
@@ -99,8 +105,12 @@ export function useAiCall<Request, Result>(options: AiCallOptions<Request, Resul
     resume: start,
     retry: () => failure && send(failure.request),
     pending: last?.status === 'pending' ? last.request : undefined,
-    failed: shownFailure?.request,
-    error: shownFailure?.error ?? null,
-    clearError: () => failure && dismiss(failure.error),
+    failed: failure?.request,
+    error: failure?.error ?? null,
+    clearError() {
+      if (!failure) return;
+      cleared.current = failure;
+      forgetLast();
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBar } from '../components/navigation/TabBar';
 import { useCoachMessages, useMemory } from '../hooks/useCoach';
@@ -15,7 +16,7 @@ import ProfileOptimizerScreen from '../screens/ProfileOptimizer/ProfileOptimizer
 import type { MainTabParamList } from '../types/navigation';
 
 // On by default only on phones. Without it, a browser's Tab key wanders into the tabs behind.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<MainTabParamList>();
 

@@ -33,7 +33,9 @@ export const PracticeRow = memo(function PracticeRow({ message, name }: Props): 
       <ChatBubble speaker={role === 'user' ? 'me' : 'them'} text={text ?? ''} sample={sample} />
       {scoreDelta !== null && (
         <AppText variant="caption" color={tones[toneOf(scoreDelta)].ink} style={{ alignSelf: 'flex-end' }}>
-          {t('practice.deltaInFull', { delta: signed(scoreDelta) })}
+          {scoreDelta === 0
+            ? t('practice.noDelta')
+            : t('practice.deltaInFull', { delta: signed(scoreDelta) })}
         </AppText>
       )}
     </Column>

@@ -11,10 +11,10 @@ export const signed = (delta: number): string => (delta > 0 ? `+${delta}` : Stri
 export const toneOf = (delta: number): 'success' | 'error' | 'neutral' =>
   delta > 0 ? 'success' : delta < 0 ? 'error' : 'neutral';
 
-/** The relationship score as a bar and a number, with its last change if given. */
+/** The relationship score as a bar and a number, with its last change if it has one. */
 export function ScoreLine({
   score,
-  lastDelta = null,
+  lastDelta,
 }: Pick<PracticeChat, 'score'> & { lastDelta?: number | null }): ReactNode {
   const { t } = useTranslation();
   return (
@@ -23,7 +23,7 @@ export function ScoreLine({
         <ScoreBar value={score} label={t('practice.score')} />
       </Column>
       <AppText variant="tag">{t('practice.scoreOutOf', { score })}</AppText>
-      {lastDelta !== null && <Tag tone={toneOf(lastDelta)} label={signed(lastDelta)} />}
+      {lastDelta ? <Tag tone={toneOf(lastDelta)} label={signed(lastDelta)} /> : null}
     </Row>
   );
 }

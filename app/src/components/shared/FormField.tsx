@@ -1,7 +1,7 @@
 import { cleanText, countCharacters } from '@reply-coach/core';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { sizes, spacing, themedStyles, typography, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -15,7 +15,7 @@ interface Props extends Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxL
   error?: string;
   /** Shows a live count. Longer text is kept and flagged, never cut. */
   limit?: number;
-  /** More than one makes it a long-text field of about that height. */
+  /** More than one makes it a long-text field of that height, which can grow to twice as much. */
   lines?: number;
   /** For a field inside another surface, such as a sheet. */
   isInset?: boolean;
@@ -33,7 +33,7 @@ export function FormField(props: PropsWithChildren<Props>): ReactNode {
   const excess = limit ? length - limit : 0;
   const problem = excess > 0 ? t('form.overLimit', { count: excess }) : error;
   const border = problem ? colors.error : isFocused ? colors.accentFill : 'transparent';
-  const height = lines * typography.message.lineHeight + 2 * spacing.s;
+  const height = lines * typography.message.lineHeight;
 
   return (
     <Card style={[styles.card, isInset && styles.inset, { borderColor: border }]}>
@@ -78,7 +78,10 @@ const useStyles = themedStyles((colors) => ({
   },
   longInput: {
     lineHeight: typography.message.lineHeight,
-    paddingVertical: spacing.s,
+    paddingVertical: 0,
+    marginVertical: spacing.s,
     textAlignVertical: 'top',
+    // Grows with its text, as it does by itself on a phone.
+    ...Platform.select({ web: { fieldSizing: 'content' } as object }),
   },
 }));

@@ -11,7 +11,7 @@ export function UnsavedNotice({ form }: { form: { isLeftOver: boolean; discard: 
       tone="warning"
       icon="edit-2"
       text={t('form.unsaved')}
-      action={{ label: t('form.discard'), onPress: form.discard }}
+      action={{ kind: 'tinted', label: t('form.discard'), onPress: form.discard }}
     />
   );
 }
