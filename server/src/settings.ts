@@ -12,13 +12,13 @@ const webAddress = z
   .url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' })
   .overwrite((address) => address.replace(/\/+$/, ''));
 
-const addressBefore = (path: string) =>
+const addressBefore = (path: string): z.ZodURL =>
   webAddress.refine((address) => !address.endsWith(path), `must stop before ${path}`);
 
-const wholeNumber = (min: number, max: number) =>
+const wholeNumber = (min: number, max: number): z.ZodCoercedNumber =>
   z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
 
-const oneOf = <const Word extends string>(...words: Word[]) =>
+const oneOf = <const Word extends string>(...words: Word[]): z.ZodType<Word> =>
   z.enum(words, `must be one of ${words.join(', ')}`);
 
 /** The longest that a timer can wait is about 24 days. */
