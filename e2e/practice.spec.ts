@@ -32,7 +32,7 @@ test('check 5: rudeness lowers the score from 20, shows the change, and stops at
   await expect(shown(page, 'Score unchanged').first()).toBeVisible();
   await expect(shown(page, 'Maya stopped replying')).toBeVisible();
   await expect(field(page, 'Message')).toBeHidden();
-  await button(page, 'See what went wrong').click();
+  await button(page, 'Get your summary').click();
   await expect(shown(page, 'They were not won over')).toBeVisible();
 });
 
@@ -168,4 +168,23 @@ test('a failed tip is forgotten once the chat has moved on', async ({ page, serv
   await button(page, /^Maya/).click();
   await expect(button(page, 'Coach tip')).toBeEnabled();
   await expect(button(page, 'Retry')).toBeHidden();
+});
+
+test('a chat ends while the model is away, and gets its summary later', async ({
+  page,
+  server,
+  user,
+  open,
+}) => {
+  const id = await startChat(user);
+  await user.post(`/practice/${id}/message`, { text: 'which dumpling place is winning?' });
+  await open(`practice/${id}`);
+  server.standIn.behave({ mode: 'http_error', status: 500 });
+  await button(page, 'End chat').click();
+  await button(page, 'End and see summary').click();
+  await expect(button(page, 'Get your summary')).toBeVisible();
+
+  server.standIn.reset();
+  await button(page, 'Get your summary').click();
+  await expect(shown(page, 'They were warming to you')).toBeVisible();
 });

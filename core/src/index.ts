@@ -3,6 +3,7 @@ export * from './conversation/keepNewest.ts';
 export * from './conversation/read.ts';
 export type * from './conversation/types.ts';
 export * from './limits.ts';
+export * from './practice.ts';
 export * from './ranking.ts';
 export * from './screenshots/nativeBlocks.ts';
 export { type Box, boxAround, heightOf, type RecognisedPage, widthOf } from './screenshots/page.ts';

@@ -1,4 +1,4 @@
-import type { PracticeChat } from '@reply-coach/core';
+import { lacksSummary, type PracticeChat } from '@reply-coach/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/shared/AppText';
@@ -21,7 +21,7 @@ export function SummaryCard({ chat, end }: { chat: PracticeChat; end: AiCall<str
       {summary && <AppText>{summary}</AppText>}
       {sample && <SampleLabel />}
       <FailureNotice error={end.error} />
-      {isGhosted && !summary && (
+      {lacksSummary(chat) && (
         <Button
           kind="tinted"
           label={t('practice.getSummary')}

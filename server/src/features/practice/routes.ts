@@ -1,3 +1,4 @@
+import { lacksSummary } from '@reply-coach/core';
 import {
   endPracticeSchema,
   pageOf,
@@ -19,7 +20,6 @@ import { messageAction, photoAction, summaryAction, tipAction } from './actions.
 import { endChat, findChat, listChats, startChat } from './chats.ts';
 import { listMessages } from './messages.ts';
 import { personasFor } from './personas.ts';
-import { lacksSummary } from './rules.ts';
 
 export const practiceRoutes: FeatureRoutes = (api, dependencies) => {
   const { db, now } = dependencies;

@@ -23,8 +23,3 @@ export function applyJudgement(
 export function requireActive({ status }: Pick<PracticeChat, 'status'>): void {
   if (status !== 'active') throw new ApiError('conflict', 'This practice chat is over. Start a new one.');
 }
-
-/** A chat in which no message was scored has nothing to sum up. */
-export function lacksSummary({ summary, lastDelta }: PracticeChat): boolean {
-  return summary === null && lastDelta !== null;
-}
