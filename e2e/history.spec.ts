@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addGeneration } from '../server/test/fullAccount.ts';
 import { button, expect, expectAccessible, field, settled, shown, test } from './test/fixtures.ts';
 import { cards } from './test/steps.ts';
 
@@ -97,4 +98,19 @@ test('older entries page in', async ({ page, server, open }) => {
     await rows(page).last().scrollIntoViewIfNeeded();
     await expect(rows(page).last()).toContainText('message 1.', { timeout: 500 });
   }).toPass();
+});
+
+test('a link opens an entry far down the list, and says when there is none', async ({
+  page,
+  server,
+  user,
+  open,
+}) => {
+  const oldest = await addGeneration(server.db, user.id, 'the very first message');
+  for (let n = 0; n < 70; n++) await addGeneration(server.db, user.id, `message ${n}`);
+
+  await open(`history/${oldest.id}`);
+  await expect(shown(page, 'the very first message')).toBeVisible();
+  await open('history/gone');
+  await expect(shown(page, /no longer here/)).toBeVisible();
 });
