@@ -215,3 +215,11 @@ test('a paste too large for the device to keep costs no other draft', async ({ p
   await page.reload();
   await expect(field(page, 'Their message')).toHaveValue('still here');
 });
+
+test('Paste adds to what is already in the box', async ({ page, open }) => {
+  await open('analyse');
+  await field(page, 'The conversation').fill('Me: how was the lake');
+  await page.evaluate(() => navigator.clipboard.writeText('Her: freezing, loved it'));
+  await button(page, 'Paste').click();
+  await expect(field(page, 'The conversation')).toHaveValue('Me: how was the lake\nHer: freezing, loved it');
+});

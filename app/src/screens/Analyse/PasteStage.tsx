@@ -14,6 +14,14 @@ export function PasteStage(): ReactNode {
   const { t } = useTranslation();
   const { draft, setDraft, openText, openScreenshots } = useConversationDraft();
   const screenshots = useScreenshotImport((chat) => void openScreenshots(chat));
+
+  /** A chat is often copied in pieces, so a further paste goes below what is there. */
+  function paste(text: string): void {
+    const held = draft.rejection ? '' : draft.text.trim();
+    if (text.includes(held)) openText(text);
+    else setDraft({ ...draft, text: `${held}\n${text}` });
+  }
+
   return (
     <ScrollBody>
       <Entrance>
@@ -26,7 +34,7 @@ export function PasteStage(): ReactNode {
             error={draft.rejection ? t(`analyse.rejections.${draft.rejection}`) : undefined}
             value={draft.text}
             onChange={(text) => setDraft({ ...draft, text, rejection: null })}
-            onPaste={openText}
+            onPaste={paste}
             screenshots={screenshots}
             screenshotsLabel={t('analyse.screenshots')}
           />
