@@ -134,6 +134,27 @@ test('cards stream in, copy on arrival, and wait for the thumb before taking the
   await expect(replyTexts(page)).toHaveText(RANKED);
 });
 
+test('the first reply can be copied before it is rated, and does not move when it is', async ({
+  page,
+  server,
+  open,
+}) => {
+  server.standIn.queue({ ...generated(), tokensPerSecond: 4 });
+  await open('generate');
+  await getReplies(page, "haha you're trouble");
+
+  const first = cards(page).first();
+  const copy = first.getByRole('button', { name: 'Copy' });
+  await copy.waitFor({ timeout: 20_000 });
+  expect(await first.getByRole('meter').count()).toBe(0);
+  const place = await copy.boundingBox();
+  await copy.click();
+  await expect.poll(() => clipboard(page)).toBe(ARRIVING[0]);
+
+  await expect(first.getByRole('meter')).toBeVisible();
+  expect(await copy.boundingBox()).toEqual(place);
+});
+
 test('an edited reply is copied and saved on a match added from the picker', async ({
   page,
   server,

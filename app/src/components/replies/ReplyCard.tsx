@@ -1,11 +1,12 @@
-import { cleanText, countCharacters, findBlanks, LIMITS, type ReplyDraft } from '@reply-coach/core';
+import { cleanText, countCharacters, findBlanks, LIMITS } from '@reply-coach/core';
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopy } from '../../hooks/useClipboard';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReplyChoice } from '../../hooks/useReplyChoice';
 import { useReplyEdit } from '../../hooks/useReplyEdit';
-import { spacing, themedStyles } from '../../theme';
+import { spacing, themedStyles, typography } from '../../theme';
+import type { ReplyView } from '../../types/results';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
@@ -19,7 +20,7 @@ import { ReplyRating } from './ReplyRating';
 import { ReplyText } from './ReplyText';
 
 interface Props {
-  option: ReplyDraft;
+  option: ReplyView;
   /** Undefined while the set is still arriving, when only Copy works. */
   entryId: string | undefined;
   index: number;
@@ -84,11 +85,11 @@ export const ReplyCard = memo(function ReplyCard(props: Props): ReactNode {
       ) : (
         <Column gap="xs">
           <ReplyText text={text} />
-          {option.why ? (
-            <AppText variant="caption" color="secondary">
+          {option.why !== '' && (
+            <AppText variant="caption" color="secondary" style={styles.why}>
               {option.why}
             </AppText>
-          ) : null}
+          )}
         </Column>
       )}
       <Divider />
@@ -130,6 +131,8 @@ export const ReplyCard = memo(function ReplyCard(props: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   card: { gap: 10, padding: 14, paddingBottom: 10, borderWidth: 2, borderColor: 'transparent' },
   top: { borderColor: colors.accentFill },
+  // Keeps its line while it is on its way, so that Copy does not move.
+  why: { minHeight: typography.caption.lineHeight },
   actions: { marginLeft: -spacing.s },
   use: { flexBasis: 'auto', flexShrink: 0, justifyContent: 'flex-end' },
 }));

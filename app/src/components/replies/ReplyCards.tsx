@@ -1,9 +1,8 @@
-import type { ReplyDraft } from '@reply-coach/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettlingOrder } from '../../hooks/useSettlingOrder';
 import { spacing } from '../../theme';
-import type { RepliesView } from '../../types/results';
+import type { RepliesView, ReplyView } from '../../types/results';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { Column } from '../shared/Layout';
@@ -11,7 +10,7 @@ import { Skeleton } from '../shared/Skeleton';
 import { SlidingStack } from '../shared/SlidingStack';
 import { ReplyCard } from './ReplyCard';
 
-const keyOf = ({ style, text }: ReplyDraft): string => (style === 'ranked' ? text : style);
+const keyOf = ({ style, text }: ReplyView): string => (style === 'ranked' ? text : style);
 
 interface Props {
   replies: RepliesView;

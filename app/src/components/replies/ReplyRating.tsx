@@ -1,14 +1,15 @@
-import type { ReplyDraft } from '@reply-coach/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { spacing, typography } from '../../theme';
+import type { ReplyView } from '../../types/results';
 import { AppText } from '../shared/AppText';
 import { Column, Row } from '../shared/Layout';
-import { ScoreBar } from '../shared/ScoreBar';
+import { SCORE_BAR_HEIGHT, ScoreBar } from '../shared/ScoreBar';
 import { Tag } from '../shared/Tag';
 
 interface Props {
-  option: ReplyDraft;
+  option: ReplyView;
   /** Null until the whole set has arrived. */
   rank: number | null;
 }
@@ -25,10 +26,15 @@ export function ReplyRating({ option, rank }: Props): ReactNode {
         {style === 'ranked' && rank !== null && rank > 1 && <Tag label={t('replies.rank', { rank })} />}
       </Row>
       <Column gap="xxs" style={styles.estimate}>
-        <AppText variant="caption" color="secondary" style={styles.figure}>
-          <AppText variant="tag">{t('replies.likelihood', { likelihood })}</AppText> {t('replies.estimate')}
-        </AppText>
-        <ScoreBar value={likelihood} label={t('replies.likelihoodLabel')} />
+        {likelihood !== undefined && (
+          <>
+            <AppText variant="caption" color="secondary" style={styles.figure}>
+              <AppText variant="tag">{t('replies.likelihood', { likelihood })}</AppText>{' '}
+              {t('replies.estimate')}
+            </AppText>
+            <ScoreBar value={likelihood} label={t('replies.likelihoodLabel')} />
+          </>
+        )}
       </Column>
     </Row>
   );
@@ -36,6 +42,6 @@ export function ReplyRating({ option, rank }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   tags: { flexShrink: 1 },
-  estimate: { minWidth: 84 },
+  estimate: { minWidth: 84, minHeight: typography.caption.lineHeight + spacing.xxs + SCORE_BAR_HEIGHT },
   figure: { textAlign: 'right' },
 });

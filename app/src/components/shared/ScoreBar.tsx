@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, themedStyles, useColors } from '../../theme';
 
+export const SCORE_BAR_HEIGHT = 6;
+
 interface Props {
   /** From 0 to 100. */
   value: number;
@@ -33,6 +35,6 @@ export function ScoreBar({ value, label }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.hairline },
+  track: { height: SCORE_BAR_HEIGHT, borderRadius: radius.pill, backgroundColor: colors.hairline },
   fill: { height: '100%', borderRadius: radius.pill },
 }));

@@ -31,9 +31,10 @@ interface Generate {
 }
 
 function assemble(parts: GenerationPart[]): RepliesView {
+  const options = parts.flatMap((part) => (part.type === 'option' ? part.option : []));
   return {
     ...parts.find((part) => part.type === 'stance'),
-    options: parts.flatMap((part) => (part.type === 'option' ? part.option : [])),
+    options: options.length > 0 ? options : parts.filter((part) => part.type === 'wording'),
   };
 }
 
