@@ -9,7 +9,7 @@ export const behaviourSchema = z.strictObject({
   content: z.string().optional(),
   finishReason: z.string().default('stop'),
   /** For `http_error`. */
-  status: z.int().min(400).max(599).default(500),
+  status: z.int().min(300).max(599).default(500),
   headers: z.record(z.string(), z.string()).default({}),
   /** False answers in one piece even when asked to stream, as some servers do. */
   streams: z.boolean().default(true),

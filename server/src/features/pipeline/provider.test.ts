@@ -152,3 +152,10 @@ test('logs have the tokens of each action', async () => {
   expect(done.tokensIn).toBeGreaterThan(done.tokensOut);
   expect(done.tokensOut).toBeGreaterThan(50);
 });
+
+test('a provider that has moved is followed', async () => {
+  const headers = { location: `${server.standIn.url}/chat/completions` };
+  server.standIn.queue({ mode: 'http_error', status: 308, headers });
+  expect((await user.post('/generate', BODY)).body.result.options).toHaveLength(4);
+  expect(server.standIn.prompts[1]).toEqual(server.standIn.prompts[0]);
+});
