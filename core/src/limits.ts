@@ -31,6 +31,8 @@ export const LIMITS = {
   reviewPhotos: 6,
   photoEdgePixels: 1024,
   strongProfileScore: 90,
+  goodProfileScore: 70,
+  plainProfileScore: 45,
 
   freeMessagesPerDay: 15,
   fairUseMessagesPerDay: 500,

@@ -8,7 +8,7 @@ interface Band {
 
 export function bandOf(score: number): Band {
   if (score >= LIMITS.strongProfileScore) return { name: 'strong', tone: 'success' };
-  if (score >= 70) return { name: 'good', tone: 'accent' };
-  if (score >= 45) return { name: 'plain', tone: 'warning' };
+  if (score >= LIMITS.goodProfileScore) return { name: 'good', tone: 'accent' };
+  if (score >= LIMITS.plainProfileScore) return { name: 'plain', tone: 'warning' };
   return { name: 'weak', tone: 'error' };
 }
