@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { test as base, expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { startTestServer, type TestServer, type TestUser } from '../../server/test/harness.ts';
+import { storedSession } from '../../server/test/storedSession.ts';
 
 export { expect };
 
@@ -44,12 +45,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
   open: ({ page, user }, use) =>
     use(async (path, as = user) => {
-      const stored = JSON.stringify({
-        state: { session: { sessionToken: as.token, userId: as.id } },
-        version: 0,
-      });
       await page.goto('/health');
-      await page.evaluate((value) => localStorage.setItem('session', value), stored);
+      await page.evaluate((value) => localStorage.setItem('session', value), storedSession(as));
       await page.goto(`/app/${path}`);
     }),
 });
