@@ -223,3 +223,24 @@ test('Paste adds to what is already in the box', async ({ page, open }) => {
   await button(page, 'Paste').click();
   await expect(field(page, 'The conversation')).toHaveValue('Me: how was the lake\nHer: freezing, loved it');
 });
+
+test('Paste keeps text that was rejected, or asks before replacing it', async ({ page, open }) => {
+  const box = field(page, 'The conversation');
+  await open('analyse');
+  await page.evaluate((chat) => navigator.clipboard.writeText(chat), CHAT);
+
+  await previewChat(page, 'Delivered');
+  await expect(shown(page, /only app notices/)).toBeVisible();
+  await button(page, 'Paste').click();
+  await expect(box).toHaveValue(`Delivered\n${CHAT}`);
+  await expect(shown(page, /only app notices/)).toBeHidden();
+
+  const group = 'Ana: lunch?\nBen: yes\nCleo: same\nAna: noon\nBen: ok\nCleo: ok';
+  await previewChat(page, group);
+  await button(page, 'Paste').click();
+  await button(page, 'Cancel').click();
+  await expect(box).toHaveValue(group);
+  await button(page, 'Paste').click();
+  await button(page, 'Replace').click();
+  await expect(page.getByTestId('turn-me')).toHaveCount(3);
+});

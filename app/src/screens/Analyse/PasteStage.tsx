@@ -7,19 +7,24 @@ import { EmptyState } from '../../components/shared/EmptyState';
 import { Entrance } from '../../components/shared/Entrance';
 import { Column } from '../../components/shared/Layout';
 import { ScrollBody } from '../../components/shared/ScrollBody';
+import { useFeedback } from '../../contexts/feedback/FeedbackProvider';
 import { useConversationDraft } from '../../hooks/useConversationDraft';
 import { useScreenshotImport } from '../../hooks/useScreenshotImport';
 
 export function PasteStage(): ReactNode {
   const { t } = useTranslation();
+  const { confirm } = useFeedback();
   const { draft, setDraft, openText, openScreenshots } = useConversationDraft();
   const screenshots = useScreenshotImport((chat) => void openScreenshots(chat));
+  const write = (text: string): void => setDraft({ ...draft, text, rejection: null });
 
   /** A chat is often copied in pieces, so a further paste goes below what is there. */
-  function paste(text: string): void {
-    const held = draft.rejection ? '' : draft.text.trim();
-    if (text.includes(held)) openText(text);
-    else setDraft({ ...draft, text: `${held}\n${text}` });
+  async function paste(text: string): Promise<void> {
+    const held = draft.text.trim();
+    if (text.includes(held)) return openText(text);
+    if (draft.rejection !== 'group_chat') return write(`${held}\n${text}`);
+    // No addition would make a group chat readable.
+    if (await confirm(t('analyse.confirmReplace', { returnObjects: true }))) openText(text);
   }
 
   return (
@@ -33,7 +38,7 @@ export function PasteStage(): ReactNode {
             lines={6}
             error={draft.rejection ? t(`analyse.rejections.${draft.rejection}`) : undefined}
             value={draft.text}
-            onChange={(text) => setDraft({ ...draft, text, rejection: null })}
+            onChange={write}
             onPaste={paste}
             screenshots={screenshots}
             screenshotsLabel={t('analyse.screenshots')}
