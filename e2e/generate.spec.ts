@@ -45,6 +45,9 @@ test('check 3: at 15 used the paywall opens and no request is sent', async ({ pa
   expect(sent).toEqual([]);
   await expectAccessible(page);
 
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(shown(page, /3 days free, then .+ a week/)).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Start free trial')).toBeInViewport({ ratio: 1 });
   await button(page, 'Start free trial').click();
   await expect(field(page, 'Their message')).toHaveValue('hey');
   await button(page, 'Get replies').click();

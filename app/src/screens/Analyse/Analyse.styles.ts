@@ -1,14 +1,7 @@
-import { spacing, themedStyles } from '../../theme';
+import { StyleSheet } from 'react-native';
 
-export const useStyles = themedStyles((colors) => ({
+export const styles = StyleSheet.create({
   turn: { flexDirection: 'row', alignItems: 'center' },
   myTurn: { flexDirection: 'row-reverse' },
   bubble: { flexShrink: 1, maxWidth: '85%' },
-  /** Keeps Analyse in reach above the tab bar, however long the chat. */
-  dock: {
-    paddingHorizontal: spacing.l,
-    paddingVertical: spacing.s,
-    gap: spacing.s,
-    backgroundColor: colors.page,
-  },
-}));
+});

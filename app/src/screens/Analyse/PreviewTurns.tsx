@@ -8,7 +8,7 @@ import { Button } from '../../components/shared/Button';
 import { IconButton } from '../../components/shared/IconButton';
 import { Column, Row } from '../../components/shared/Layout';
 import { Touchable } from '../../components/shared/Touchable';
-import { useStyles } from './Analyse.styles';
+import { styles } from './Analyse.styles';
 import type { Corrections } from './hooks/useCorrections';
 import { TurnSheet } from './TurnSheet';
 
@@ -29,7 +29,6 @@ const TurnRow = memo(function TurnRow({
   onEdit,
 }: RowProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const said = t(`conversation.said.${speaker}`, { text });
   return (
     <View style={[styles.turn, speaker === 'me' && styles.myTurn]}>

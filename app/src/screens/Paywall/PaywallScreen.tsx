@@ -20,8 +20,10 @@ import { describePlan } from '../../i18n/plan';
 import { useColors } from '../../theme';
 import type { RootStackParamList } from '../../types/navigation';
 import { CurrentPlan } from './CurrentPlan';
+import { useCheckout } from './hooks/useCheckout';
 import { useStyles } from './Paywall.styles';
 import { PlanPicker } from './PlanPicker';
+import { PurchaseButton } from './PurchaseButton';
 
 const BENEFITS = ['messages', 'practice', 'photos', 'optimizer'] as const;
 
@@ -45,6 +47,8 @@ export default function PaywallScreen({
   const styles = useStyles();
   const colors = useColors();
   const usage = useUsage();
+  const checkout = useCheckout();
+  const isPremium = usage?.tier === 'premium';
   const [title, text] = headline(usage, route.params?.reason);
 
   const header = (
@@ -55,9 +59,10 @@ export default function PaywallScreen({
       </View>
     </>
   );
+  const { chosen, purchase } = checkout;
   return (
     <Screen header={header}>
-      <ScrollBody>
+      <ScrollBody dock={!isPremium && chosen && <PurchaseButton plan={chosen} purchase={purchase} />}>
         <Entrance style={styles.hero}>
           <Avatar size={56} icon="star" fill="accentFill" />
           <AppText variant="display" level={1} isCentred>
@@ -73,7 +78,7 @@ export default function PaywallScreen({
             </Row>
           ))}
         </Card>
-        {usage?.tier === 'premium' ? <CurrentPlan /> : <PlanPicker />}
+        {isPremium ? <CurrentPlan /> : <PlanPicker checkout={checkout} />}
       </ScrollBody>
     </Screen>
   );
