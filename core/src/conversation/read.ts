@@ -21,13 +21,21 @@ export function readConversation(text: string, known: KnownNames = {}): Conversa
 
 /** Whether text is an exchange between people, and not one person's message of several lines. */
 export function looksLikeConversation(text: string): boolean {
-  const bubbles = findLabelledBubbles(restoreLineBreaks(splitLines(text), {}), {}) ?? [];
-  const speakers = new Set(bubbles.map(({ label }) => speakerKey(label))).size;
-  return (
-    speakers > 1 &&
-    (bubbles.length > speakers || bubbles.some(({ label, stamp }) => stamp ?? pronounOf(label)))
-  );
+  return namesInConversation(text) !== null;
 }
+
+/** The speakers' names, or null for text that does not look like a conversation. */
+export function namesInConversation(text: string): string[] | null {
+  const bubbles = findLabelledBubbles(restoreLineBreaks(splitLines(text), {}), {}) ?? [];
+  const labels = labelsOf(bubbles);
+  const speakers = new Set(labels.map(speakerKey)).size;
+  const isExchange =
+    speakers > 1 &&
+    (bubbles.length > speakers || bubbles.some(({ label, stamp }) => stamp ?? pronounOf(label)));
+  return isExchange ? findNames(labels) : null;
+}
+
+const labelsOf = (bubbles: Bubble[]): string[] => [...new Set(bubbles.map(({ label }) => label))];
 
 function findLabelledBubbles(lines: readonly Line[], known: KnownNames): Bubble[] | null {
   const messages = findLabelledMessages(lines, known);
@@ -36,7 +44,7 @@ function findLabelledBubbles(lines: readonly Line[], known: KnownNames): Bubble[
 
 function readSides(bubbles: Bubble[], known: KnownNames): ConversationReading {
   if (bubbles.length === 0) return reject('only_notices');
-  const labels = [...new Set(bubbles.map(({ label }) => label))];
+  const labels = labelsOf(bubbles);
   const sides = chooseSides(labels, known);
   if (!sides) return reject('group_chat');
 

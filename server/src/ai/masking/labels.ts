@@ -1,4 +1,4 @@
-import { looksLikeConversation, readConversation } from '@reply-coach/core';
+import { namesInConversation } from '@reply-coach/core';
 import { isGivenName, isNeverName, looksEveryday } from './lexicon.ts';
 import { HEADINGS, PARTICLES, ROLES } from './wording/everyday.ts';
 import { fold, matchesIn, splitWords, type Word } from './words.ts';
@@ -20,9 +20,9 @@ export const isRole = (label: string): boolean => ROLES.has(fold(label.trim()));
 /** The labels in front of lines, such as "Priya" in "[19:02] Priya: hi", but not "plot twist" or "update". */
 export function findSpeakerLabels(text: string, isKnown: (key: string) => boolean): string[] {
   // The chat reader knows the layouts that put a name on a line of its own.
-  const isChat = /\n.*\n./s.test(text) && looksLikeConversation(text);
-  if (!isChat && !/[:：]/.test(text)) return [];
-  const counts = new Map(isChat ? readConversation(text).names.map((name) => [name, 0]) : []);
+  const speakers = (/\n.*\n./s.test(text) && namesInConversation(text)) || [];
+  if (speakers.length === 0 && !/[:：]/.test(text)) return [];
+  const counts = new Map(speakers.map((name) => [name, 0]));
   for (const { groups } of matchesIn(text, LABEL)) {
     const label = groups?.label ?? '';
     counts.set(label, (counts.get(label) ?? 0) + 1);

@@ -29,6 +29,12 @@ describe('mask', () => {
     expect(createMasker({ userName: 'Alex', matchAlias: 'Alex' }).mask('hi Alex')).toBe('hi {USER1}');
   });
 
+  test.each([2, 3])('hides %i speakers whose names stand above their messages', (count) => {
+    const names = ['Keziah', 'Oluchi', 'Tamsin'].slice(0, count);
+    const chat = [...names, ...names].map((name, at) => `${name} — Today at 7:0${at} PM\nsee you there`);
+    expect(createMasker({ userName: 'Sam' }).mask(chat.join('\n'))).not.toMatch(/Keziah|Oluchi|Tamsin/);
+  });
+
   test('keeps its tokens from one call to the next', () => {
     const masker = createMasker({ userName: 'Sam' });
     expect(masker.mask('im Keziah')).toBe('im {NAME1}');
