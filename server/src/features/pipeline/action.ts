@@ -1,4 +1,4 @@
-import type { Profile } from '@reply-coach/core';
+import type { Entitlement, Profile } from '@reply-coach/core';
 import type { Drawing } from '../../ai/provider/images.ts';
 import type { Question } from '../../ai/question.ts';
 import type { Database } from '../../db/database.ts';
@@ -8,6 +8,7 @@ import type { Cost } from '../../db/schema/usage.ts';
 export interface Workbench<Part = never> {
   db: Database;
   profile: Profile;
+  tier: Entitlement['tier'];
   now: Date;
   ask<Draft>(question: Question<Draft, Part>): Promise<Draft>;
   /** The prompt is not masked, so it must hold no user's text. `read` may throw `badAnswer`. */

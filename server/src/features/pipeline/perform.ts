@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Outcome, Profile } from '@reply-coach/core';
+import type { Outcome } from '@reply-coach/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { ask, Budget, withOneRetry } from '../../ai/ask.ts';
 import { chatEndpoint, imageEndpoint } from '../../ai/endpoints.ts';
@@ -50,13 +50,13 @@ async function claimInTurn(
 
 function workbenchFor<Part>(
   { db, settings, now }: Dependencies,
-  profile: Profile,
+  user: Pick<Workbench, 'profile' | 'tier'>,
   budget: Budget,
   send: SendPart<Part> | undefined,
 ): Workbench<Part> {
   return {
     db,
-    profile,
+    ...user,
     now: now(),
     ask: (question) => ask(chatEndpoint(settings), question, budget, send),
     async draw(prompt, read) {
@@ -85,14 +85,15 @@ export async function perform<Draft, Result extends { id: string }, Part>(
     findEntitlement(db, userId, now()),
   ]);
   const { timeZone } = profile;
-  const request = { userId, timeZone, tier: entitlement.tier, cost, lapsesAt, idempotency };
+  const { tier } = entitlement;
+  const request = { userId, timeZone, tier, cost, lapsesAt, idempotency };
   const claim = await claimInTurn(dependencies, request, budget);
   if (claim.state === 'done') {
     return { result: await action.find(db, claim.resultId), usage: toUsage(entitlement, claim.counts) };
   }
 
   try {
-    const draft = await action.prepare(workbenchFor(dependencies, profile, budget, send));
+    const draft = await action.prepare(workbenchFor(dependencies, { profile, tier }, budget, send));
     const charged = action.isFree?.(draft) ? 'nothing' : cost;
     const save = (tx: typeof db): Promise<Result> => action.save(tx, draft);
     const { result, counts } = await settleHold(db, claim.hold, { cost: charged, now, save });

@@ -4,9 +4,9 @@ import { ApiError } from '../../apiError.ts';
 import { storePhoto } from '../photos/queries.ts';
 import { reencodePhoto } from '../photos/reencode.ts';
 import type { Action, Workbench } from '../pipeline/index.ts';
-import { changeChat, findChat, lockChat, requireUnlocked } from './chats.ts';
+import { changeChat, findChat, lockChat } from './chats.ts';
 import { addMessages, countPhotos, countScored, findUpdate, recentTurns } from './messages.ts';
-import { findCharacter } from './personas.ts';
+import { findCharacter, requireUnlocked } from './personas.ts';
 import { photoPrompt } from './prompts.ts';
 import {
   type Reaction,
@@ -33,7 +33,7 @@ export function messageAction(
     async prepare(workbench) {
       const scene = await gatherScene(workbench, chatId);
       requireActive(scene.chat);
-      await requireUnlocked(workbench.db, scene.profile, scene.chat.personaId, workbench.now);
+      requireUnlocked(scene.profile, workbench.tier, scene.chat.personaId);
       return workbench.ask(reactionQuestion(scene, text));
     },
     isFree: ({ delta }) => delta === null,

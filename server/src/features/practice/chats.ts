@@ -6,7 +6,7 @@ import { findOwned, firstOrNotFound, isOwned, lockUser } from '../../db/owned.ts
 import { readPage } from '../../db/paging.ts';
 import { practiceChats } from '../../db/schema/practice.ts';
 import { findEntitlement } from '../billing/queries.ts';
-import { findCharacter, isFreeFor, publicSide } from './personas.ts';
+import { findCharacter, publicSide, requireUnlocked } from './personas.ts';
 import { STARTING_SCORE } from './rules.ts';
 
 type Row = typeof practiceChats.$inferSelect;
@@ -61,17 +61,6 @@ export function endChat(
   });
 }
 
-export async function requireUnlocked(
-  db: Database,
-  profile: Profile,
-  personaId: string,
-  now: Date,
-): Promise<void> {
-  if (isFreeFor(profile.interestedIn, personaId)) return;
-  const { tier } = await findEntitlement(db, profile.id, now);
-  if (tier !== 'premium') throw new ApiError('premium_required', 'This practice match is part of Premium.');
-}
-
 export async function startChat(
   db: Database,
   profile: Profile,
@@ -79,7 +68,8 @@ export async function startChat(
   now: Date,
 ): Promise<PracticeChat> {
   const userId = profile.id;
-  await requireUnlocked(db, profile, findCharacter(personaId).id, now);
+  const { tier } = await findEntitlement(db, userId, now);
+  requireUnlocked(profile, tier, findCharacter(personaId).id);
   return db.transaction(async (tx) => {
     await lockUser(tx, userId);
     if ((await tx.$count(practiceChats, eq(practiceChats.userId, userId))) >= LIMITS.practiceChats) {

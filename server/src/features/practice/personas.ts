@@ -1,5 +1,5 @@
-import type { InterestedIn, Persona } from '@reply-coach/core';
-import { notFound } from '../../apiError.ts';
+import type { Entitlement, InterestedIn, Persona, Profile } from '@reply-coach/core';
+import { ApiError, notFound } from '../../apiError.ts';
 
 /** A fictional adult. Users see only the fields of `Persona`. */
 export interface Character extends Omit<Persona, 'unlockTier'> {
@@ -110,8 +110,13 @@ export function findCharacter(id: string): Character {
   return character;
 }
 
-export function isFreeFor(interestedIn: InterestedIn, personaId: string): boolean {
-  return FREE_CHARACTER[interestedIn] === personaId;
+export function requireUnlocked(
+  { interestedIn }: Profile,
+  tier: Entitlement['tier'],
+  personaId: string,
+): void {
+  if (tier === 'premium' || FREE_CHARACTER[interestedIn] === personaId) return;
+  throw new ApiError('premium_required', 'This practice match is part of Premium.');
 }
 
 export function publicSide({
