@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
-import { LIMITS, type Turn } from '@reply-coach/core';
+import type { Turn } from '@reply-coach/core';
 import { turnSchema } from '@reply-coach/core/schemas';
 import { z } from 'zod';
 import type { Report, Scorer } from '../report.ts';
@@ -19,12 +19,11 @@ function describe(fault: string, turns: Turn[], right: Turn[]): string[] {
 
 export const score: Scorer = async ({ file }) => {
   const cases = casesSchema.parse(JSON.parse(await readFile(file, 'utf8')));
-  const pathsOf = (files: string[]): string[] => files.map((name) => resolve(dirname(file), name));
 
   return withBrowserRecogniser(async (read) => {
     const report: Report = { right: 0, total: 0, misses: [] };
     for (const { id, files, turns: expected } of cases) {
-      const { turns } = await read(pathsOf(files));
+      const { turns } = await read(files.map((name) => resolve(dirname(file), name)));
       const pairs = rightTurns(expected, turns);
       report.right += pairs.length;
       report.total += Math.max(expected.length, turns.length);
@@ -34,10 +33,6 @@ export const score: Scorer = async ({ file }) => {
       ];
       if (faults.length > 0) report.misses.push(`${id}: ${faults.join('; ')}`);
     }
-
-    const batch = cases.flatMap(({ files }) => files).slice(0, LIMITS.screenshots);
-    const { milliseconds, longestFreeze } = await read(pathsOf(batch));
-    const timing = `${batch.length} pictures at once: ${Math.round(milliseconds)} ms, longest freeze ${longestFreeze} ms`;
-    return { ...report, figures: [timing] };
+    return report;
   });
 };

@@ -9,12 +9,6 @@ import Fastify from 'fastify';
 import { chromiumPath } from '../../scripts/chromium.ts';
 import { copyOcrAssets } from '../../scripts/ocrAssets.ts';
 
-export interface TimedReading extends ScreenshotReading {
-  milliseconds: number;
-  /** The longest task on the page's own thread, or zero when none reached 50 ms. */
-  longestFreeze: number;
-}
-
 /** What the bundle puts on the page. */
 declare const recognition: {
   recogniseChat(pictures: { uri: string }[], onProgress: () => void): Promise<ScreenshotReading>;
@@ -24,22 +18,14 @@ const SERVICE = resolve(import.meta.dirname, '../../app/src/services/recognition
 const PAGE = '<!doctype html><input type="file" multiple><script src="/app/recognition.js"></script>';
 const POLICY = "default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; img-src blob:";
 
-async function readPickedFiles(input: HTMLInputElement): Promise<TimedReading> {
-  const freezes = [0];
-  const observer = new PerformanceObserver((list) =>
-    freezes.push(...list.getEntries().map((task) => task.duration)),
-  );
-  observer.observe({ type: 'longtask' });
+function readPickedFiles(input: HTMLInputElement): Promise<ScreenshotReading> {
   const pictures = Array.from(input.files ?? [], (file) => ({ uri: URL.createObjectURL(file) }));
-  const start = performance.now();
-  const reading = await recognition.recogniseChat(pictures, () => undefined);
-  observer.disconnect();
-  return { ...reading, milliseconds: performance.now() - start, longestFreeze: Math.max(...freezes) };
+  return recognition.recogniseChat(pictures, () => undefined);
 }
 
 /** Runs the app's own web recogniser in a blank Chromium page, for as long as `use` takes. */
 export async function withBrowserRecogniser<Result>(
-  use: (read: (files: string[]) => Promise<TimedReading>) => Promise<Result>,
+  use: (read: (files: string[]) => Promise<ScreenshotReading>) => Promise<Result>,
 ): Promise<Result> {
   const browser = await chromium.launch({ executablePath: chromiumPath() });
   const root = await mkdtemp(join(tmpdir(), 'recogniser-'));
