@@ -63,3 +63,5 @@ export async function startAppleServer() {
   };
   return { settings, state, identityToken, authorizationCode, close: () => server.close() };
 }
+
+export type AppleServer = Awaited<ReturnType<typeof startAppleServer>>;
