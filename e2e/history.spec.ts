@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addGeneration } from '../server/test/fullAccount.ts';
 import { button, expect, expectAccessible, field, settled, shown, test } from './test/fixtures.ts';
-import { cards } from './test/steps.ts';
+import { cards, cutOffApi } from './test/steps.ts';
 
 const TRANSCRIPT = [
   { speaker: 'me', text: 'how was the lake' },
@@ -11,11 +11,6 @@ const TRANSCRIPT = [
 const rows = (page: Page) => page.getByTestId('history-row');
 const untilStored = (page: Page, text: string) =>
   expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
-const cutOffApi = (page: Page) =>
-  page.route(
-    (url) => !url.pathname.startsWith('/app'),
-    (route) => route.abort(),
-  );
 
 test('check 10: offline, History reads and Generate is disabled under the banner', async ({
   page,

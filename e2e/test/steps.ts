@@ -48,3 +48,9 @@ export async function previewChat(page: Page, text = CHAT) {
   await field(page, 'The conversation').fill(text);
   await button(page, 'Preview chat').click();
 }
+
+export const cutOffApi = (page: Page) =>
+  page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => route.abort(),
+  );
