@@ -3,7 +3,7 @@ import { LIMITS, type Usage } from '@reply-coach/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/shared/AppText';
 import { Avatar } from '../../components/shared/Avatar';
 import { Card } from '../../components/shared/Card';
@@ -26,6 +26,8 @@ import { PlanPicker } from './PlanPicker';
 import { PurchaseButton } from './PurchaseButton';
 
 const BENEFITS = ['messages', 'practice', 'photos', 'optimizer'] as const;
+/** Below this height the badge would push the last plan out of sight. */
+const ROOMY_HEIGHT = 700;
 
 function headline(usage: Usage | undefined, reason: 'limit' | 'locked' | undefined): [string, string] {
   if (usage?.tier === 'premium') return [t('paywall.activeTitle'), describePlan(usage)];
@@ -46,6 +48,7 @@ export default function PaywallScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const usage = useUsage();
   const checkout = useCheckout();
   const isPremium = usage?.tier === 'premium';
@@ -64,7 +67,7 @@ export default function PaywallScreen({
     <Screen header={header}>
       <ScrollBody dock={!isPremium && chosen && <PurchaseButton plan={chosen} purchase={purchase} />}>
         <Entrance style={styles.hero}>
-          <Avatar size={56} icon="star" fill="accentFill" />
+          {isRoomy && <Avatar size={56} icon="star" fill="accentFill" />}
           <AppText variant="display" level={1} isCentred>
             {title}
           </AppText>
