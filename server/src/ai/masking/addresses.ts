@@ -18,7 +18,7 @@ const START = raw`(?<![\p{L}\d])`;
 const END = raw`(?![\p{L}\d])`;
 const NUMBER = raw`(?<![\p{L}\d$£€]|\d[:.,])\d{1,5}(?:[/-]\d{1,4})?[a-z]?`;
 const NOT_A_TIME = raw`(?![:.,h]\d| ?(?:[ap]m|h|uhr|uur|horas?|min\p{L}*|euros?|€)${END})`;
-const NUMBER_AFTER = raw`,? (?:n[º°or]?\.? ?|número |#)?\d{1,4}(?!h)[a-z]?(?:[/-]\d{1,4})?${END}${NOT_A_TIME}`;
+const NUMBER_AFTER = raw`,? (?:n[º°or]?\.?:? ?|número |#)?\d{1,4}(?!h)[a-z]?(?:[/-]\d{1,4})?${END}${NOT_A_TIME}`;
 const NAME_WORD = raw`[\p{L}][\p{L}'’.-]{0,24}`;
 
 const ENGLISH_NAME = raw`(?: (?!${anyOf(NOT_STREET_NAMES)} )(?:${NAME_WORD}|\d{1,3}(?:st|nd|rd|th))){1,3}`;

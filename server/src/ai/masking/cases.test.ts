@@ -114,6 +114,11 @@ describe('introduced names', () => {
     'sleep well,\n«Ishbel»',
     'see you there! «Ellie» xx',
     "I'm «Liz», or «Elizabeth» at work, and I grew up in Sofia",
+    'the table is under Mr. «Alaric Penhale»',
+    'post it to Ms «Hope Baker», or Frau «Gesine Ohlendorf»',
+    'मेरा नाम «अर्जुन चौहान» है। आपका क्या है?',
+    'मेरा नाम «कविता» है। ठीक है',
+    'mera naam «ishaan bhatia» hai',
   ])('%j', (marked) => check(marked));
 });
 
@@ -160,6 +165,7 @@ describe('contact details', () => {
     'vivo en «Calle de la Luna 14, 3º B» en Madrid',
     '«Via Garibaldi 23» alle 8',
     '«Kerkstraat 41a», «Berliner Straße 8», «Hauptstr. 5», «Storgatan 12»',
+    'adresim «Ihlamur Sokağı No: 4», iş yerim «Moda Cad. No:118»',
   ])('%j', (marked) => check(marked));
 });
 
@@ -185,7 +191,7 @@ describe('ordinary chat', () => {
     'plaza Mayor a las 8. rue Oberkampf à 20h. Alexanderplatz 19 Uhr',
     'one two three go. i work at outlook.',
     'toman mate amargo. deposit 500 usdt at the link',
-    "I'm Sixteen. I'm Underage. I'm Peruvian. Dr Pepper and Mr Brightside",
+    "I'm Sixteen. I'm Underage. I'm Peruvian. Dr Pepper Zero and Mr Brightside",
     'Job: nurse\nMovie: Dune\nStep 1: go\nMe: hi',
     'Berlin here we come',
     'my top two:\n- Blur\n- Radiohead',

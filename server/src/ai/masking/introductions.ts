@@ -85,6 +85,15 @@ function standsApart(words: readonly Word[], at: number): boolean {
   return signs && words.filter(({ gap }) => SIGNATURE_GAP.test(gap)).length === 1;
 }
 
+/** "Mrs Ada Quill". With one name only, a title is as likely to be a drink's or a song's: "Dr Pepper". */
+function fullNameAfterTitle(words: readonly Word[], at: number): Word[] {
+  const first = words[at + 1];
+  if (!TITLES.has(words[at]?.key ?? '') || !first || !isTitleCase(first) || !/^\.? $/.test(first.gap))
+    return [];
+  const name = [first, ...surnameAfter(words, at + 1)];
+  return name.length > 1 && name.some(({ key }) => isGivenName(key) || !explainsCapital(key)) ? name : [];
+}
+
 function isPlaceLike(word: Word | undefined): boolean {
   return word !== undefined && isTitleCase(word) && !explainsCapital(word.key);
 }
@@ -132,6 +141,7 @@ export function findIntroducedNames(text: string, words: readonly Word[]): Word[
   words.forEach((word, at) => {
     const next = words[at + 1];
     if (precedesCue(words, at) || standsApart(words, at)) names.push(word);
+    names.push(...fullNameAfterTitle(words, at));
 
     const cue = cueEndingAt(words, at);
     if (!cue) return;

@@ -98,7 +98,8 @@ export function surnameAfter(words: readonly Word[], at: number, loosely = false
     if (particles === 1 && words[at + 1]?.key === 'de' && !loosely) break;
     if (word.key.length < 2 || isNeverName(word.key) || /['’](?:m|ll|ve|d|re|t)$/.test(word.text)) break;
     const typedSmall = loosely && surname.length === 0 && particles === 0 && !words[at]?.capitalised;
-    if (!isTitleCase(word) && !(typedSmall && !looksEveryday(word.key) && endsClause(words[at + 2]))) break;
+    const isOrdinary = looksEveryday(word.key) || CLAUSE_STARTS.has(word.key);
+    if (!isTitleCase(word) && !(typedSmall && !isOrdinary && endsClause(words[at + 2]))) break;
     surname.push(word);
   }
   return surname;

@@ -46,7 +46,7 @@ export const LEADING_STREET_TYPES = String.raw`
 /** "Finkenauweg 17", "Kerkstraat 4" */
 export const STREET_ENDINGS = String.raw`
   straße strasse str\.? weg gasse allee platz damm ufer straat laan gracht plein kade gatan vägen gade vej
-  veien gata katu utca sokak caddesi
+  veien gata katu utca sokak sokağı sok\. caddesi cad\. bulvarı
 `;
 
 export const UNITS = String.raw`flat apt\.? apartment apto\.? appt\.? suite unit piso depto\.? wohnung`;

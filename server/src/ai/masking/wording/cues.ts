@@ -15,7 +15,7 @@ export const CUES = {
     ik heet, naam is, noem me, jag heter, jeg heter, jeg hedder, mitt namn är, nimeni on,
     mam na imię, nazywam się, jmenuji se, jmenuju se, mă numesc, mă cheamă, a nevem, zovem se,
     benim adım, adım, ismim, меня зовут, зовут меня, мене звати, мене звуть, με λένε, ονομάζομαι,
-    اسمي, मेरा नाम`,
+    اسمي, मेरा नाम, पूरा नाम, mera naam, nama saya, nama aku, namaku`,
 
   /** A name follows, or else anything that a person can be. */
   self: `
@@ -64,6 +64,7 @@ export const SIGN_OFFS = wordSet('btw here speaking again');
 /** May follow a name without carrying its clause on. */
 export const CLAUSE_STARTS = wordSet(`
   btw and but by from lol haha nice whats what you u wbu hbu not though tho actually i im y e et und en
+  है hai
 `);
 
 /** Stand beside a signature. */
@@ -79,7 +80,7 @@ export const AND = wordSet('and y e et und');
 export const POSSESSIVES = wordSet('my his her our their your ur');
 /** Portuguese puts one in front of a name. */
 export const ARTICLES = wordSet('o a');
-export const TITLES = wordSet('dr mr mrs ms prof');
+export const TITLES = wordSet('dr dra mr mrs ms mx prof herr frau sr sra srta mme');
 
 /** "im" is "in the" among these. */
 export const GERMAN = wordSet(
