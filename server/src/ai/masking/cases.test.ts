@@ -1,12 +1,18 @@
 import { describe, expect, test } from 'vitest';
 import { createMasker } from './index.ts';
 
+const SPACES = [' ', '  ', '\u00A0', '\u202F', '\t', '\u200E \u2068'];
+
 /** In a case, «…» marks what must be hidden. Everything else must reach the model as typed. */
 function check(marked, people = {}) {
+  for (const space of SPACES) checkAsTyped(marked.replaceAll(' ', space), people);
+}
+
+function checkAsTyped(marked, people) {
   const text = marked.replace(/[«»]/g, '');
   const masker = createMasker({ userName: 'Zebedee', ...people });
   const masked = masker.mask(text);
-  const blanked = (value) => value.replace(/█(?:[ ,]*█)+/g, '█');
+  const blanked = (value) => value.replace(/█(?:[\s\p{Cf},]*█)+/gu, '█');
   expect(blanked(masked.replace(/\{[A-Z]+\d+[a-z]?\}/g, '█'))).toBe(blanked(marked.replace(/«.*?»/g, '█')));
   expect(masker.unmask(masked)).toBe(text);
 }

@@ -3,8 +3,9 @@ import { findAddresses } from './addresses.ts';
 import { findContacts } from './contacts.ts';
 import { NameBook, type People } from './nameBook.ts';
 import { findPhones } from './phones.ts';
+import { evenOut } from './spacing.ts';
 import { TokenTable } from './tokens.ts';
-import { splitWords, type Word } from './words.ts';
+import { splitWords } from './words.ts';
 
 export type { People } from './nameBook.ts';
 export { MASK_RULE } from './tokens.ts';
@@ -41,7 +42,7 @@ function stringsIn(value: unknown, found: string[] = []): string[] {
 }
 
 function mapStrings(value: unknown, change: (text: string) => string): unknown {
-  if (typeof value === 'string') return isFreeText(value) ? change(value) : value;
+  if (typeof value === 'string') return change(value);
   if (Array.isArray(value)) return value.map((item) => mapStrings(item, change));
   if (value === null || typeof value !== 'object' || value instanceof Date) return value;
   return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, mapStrings(item, change)]));
@@ -55,19 +56,19 @@ export function createMasker(people: People): Masker {
   return {
     mask<T>(data: T): T {
       // Everything is read before anything is hidden, so a name learnt in the last string is hidden in the first.
-      const wordsOf = new Map<string, Word[]>();
-      for (const text of stringsIn(data)) wordsOf.set(text, splitWords(text));
-      for (const [text, words] of wordsOf) names.learn(text, words);
-      for (const words of wordsOf.values()) names.learnRelated(words);
+      const readings = [...new Set(stringsIn(data))].map((original) => {
+        const even = evenOut(original);
+        return { original, ...even, words: splitWords(even.text) };
+      });
+      for (const { text, words } of readings) names.learn(text, words);
+      for (const { words } of readings) names.learnRelated(words);
 
-      return mapStrings(data, (text) =>
-        tokens.hide(text, [
-          ...findContacts(text),
-          ...findPhones(text),
-          ...findAddresses(text),
-          ...names.find(text, wordsOf.get(text) ?? []),
-        ]),
-      ) as T;
+      const masked = new Map<string, string>();
+      for (const { original, text, words, locate } of readings) {
+        const spans = [findContacts(text), findPhones(text), findAddresses(text), names.find(text, words)];
+        masked.set(original, tokens.hide(original, spans.flat().map(locate)));
+      }
+      return mapStrings(data, (text) => masked.get(text) ?? text) as T;
     },
     unmask: (text) => tokens.restore(text),
   };

@@ -7,7 +7,7 @@ const { raw } = String;
 const TIME = raw`\d{1,2}[:.h]\d\d(?:[:.]\d\d)?(?:\s?[ap]\.?\s?m\.?)?`;
 const DATE = raw`\d{1,4}[./-]\d{1,2}(?:[./-]\d{1,4})?\.?`;
 const STAMP = raw`\[[^\]\n]{1,40}\]|\([^)\n]{1,40}\)|(?:${DATE},? (?:\p{L}{1,3} )?)?${TIME}(?: ?[-–—|])?`;
-const LEAD = raw`[\p{Cf}\p{Zs}\t>*_~•-]{0,6}`;
+const LEAD = raw`[ >*_~•-]{0,6}`;
 const LABEL = new RegExp(
   raw`^${LEAD}(?:${STAMP})?${LEAD}(?<label>[^\s:：\[(][^\n:：,!?]{0,39}?)(?: ?[(\[][^)\]\n]{1,30}[)\]])?[*_ ]{0,2}(?:：|:(?![)(/]|(?<=\d:)\d|[DP3]\b))`,
   'gimu',

@@ -3,6 +3,7 @@ import { findSpeakerLabels, isRole } from './labels.ts';
 import { isEverydayWord, isGivenName, isNeverName, stemOf, uninflected } from './lexicon.ts';
 import { surnameAfter } from './nameRules.ts';
 import { isOrdinaryUse } from './ordinaryUse.ts';
+import { evenOut } from './spacing.ts';
 import type { Span } from './tokens.ts';
 import { UNSPACED_INTRODUCTION } from './wording/cues.ts';
 import { PARTICLES } from './wording/everyday.ts';
@@ -126,7 +127,8 @@ export class NameBook {
     return bent && bent.onlyAs === undefined && !isEverydayWord(key) && !isGivenName(key) ? bent : undefined;
   }
 
-  #addFullName(fullName: string, kind: Name['kind']): void {
+  #addFullName(written: string, kind: Name['kind']): void {
+    const fullName = evenOut(written).text;
     if (kind === 'NAME' && fold(fullName) === this.#alias) return;
     const words = splitWords(fullName);
     const attached = fullName.match(ATTACHED) ?? [];

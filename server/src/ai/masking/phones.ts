@@ -5,7 +5,7 @@ import { anyOf } from './words.ts';
 
 const { raw } = String;
 const DIGIT_GROUP = raw`(?:\(\+?\p{Nd}{1,5}\)|\p{Nd}{1,15})`;
-const PHONE_GAP = raw`(?:\p{Zs}?[\p{Pd}/]\p{Zs}?|\.|\p{Zs}{1,2}|(?<=\))|(?=\())`;
+const PHONE_GAP = raw`(?: ?[\p{Pd}/] ?|[. ]|(?<=\))|(?=\())`;
 const PHONE = raw`(?<![\p{Nd}$£€¥₹])(?<![$£€¥₹] |\d:(?=\d\d\b))(?:[+＋] ?)?${DIGIT_GROUP}(?:${PHONE_GAP}${DIGIT_GROUP}){0,14}(?!\p{Nd}|(?<!\d{3})(?::\d\d|[ap]m\b))`;
 
 const DATE =

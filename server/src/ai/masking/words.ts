@@ -16,7 +16,6 @@ const LETTERS = String.raw`[\p{L}--[${UNSPACED}]][[\p{L}\p{M}]--[${UNSPACED}\uFE
 const WORD = new RegExp(`${LETTERS}(?:['’\\-]${LETTERS})*`, 'gv');
 const PLAIN = /^[a-z-]*$/;
 const CAPITAL = /^[\p{Lu}\p{Lt}]/u;
-const SPACES = /^[ \u00A0]{1,3}$/;
 const BARE_LETTERS: Record<string, string> = { ß: 'ss', ø: 'o', ł: 'l', ı: 'i', đ: 'd', æ: 'ae', ς: 'σ' };
 
 /** Drops case, accents and apostrophes, as people do when they type fast. */
@@ -61,7 +60,7 @@ export function partsOf(word: Word): Word[] {
 
 /** Whether the word runs on from the one before it, with nothing but a space between. */
 export function runsOn(word: Word | undefined): boolean {
-  return word !== undefined && (word.gap === ' ' || SPACES.test(word.gap));
+  return word?.gap === ' ';
 }
 
 /** Capitalised as a name is, unlike shouting. */
