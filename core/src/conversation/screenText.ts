@@ -1,5 +1,5 @@
 import { looksLikeName } from './labels.ts';
-import { type Line, oncePerLine } from './lines.ts';
+import { type Line, oncePerLine, tidy } from './lines.ts';
 import { hasYear, readStamp, type Stamp } from './stamps.ts';
 import { A_WHILE_AGO, EVENT, MATCH_BANNER, NOTICE, RECEIPT, SCREEN_WORDING } from './wording/notices.ts';
 
@@ -16,7 +16,7 @@ export function isScreenText(line: Line): boolean {
 export const isAppWording = oncePerLine(
   (line) =>
     APP_WORDINGS.some((wording) => wording.test(line.plain)) ||
-    WRITE_TO.test(line.text) ||
+    WRITE_TO.test(tidy(line.text)) ||
     isReceipt(line) ||
     isEvent(line),
 );
@@ -33,11 +33,11 @@ function isReceipt({ plain, text }: Line): boolean {
   if (!receipt) return false;
   const [, detail] = receipt;
   if (detail === undefined || A_WHILE_AGO.test(detail)) return true;
-  return /^\S+ by \p{Lu}/u.test(text) || readStamp(detail)?.hasOtherWords === false;
+  return /^\S+ by \p{Lu}/u.test(tidy(text)) || readStamp(detail)?.hasOtherWords === false;
 }
 
 /** "Ansel liked your photo" is an event; "I liked your photo" is a message. */
 function isEvent({ plain, text }: Line): boolean {
-  const subject = text.slice(0, EVENT.exec(plain)?.[1]?.length ?? 0);
+  const subject = tidy(text).slice(0, EVENT.exec(plain)?.[1]?.length ?? 0);
   return subject !== '' && looksLikeName(subject) && !/^(?:[Ii]|[Ww]e)\b/.test(subject);
 }

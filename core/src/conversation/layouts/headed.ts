@@ -12,7 +12,7 @@ const NAME_THEN_TIME = [
   /^(.{1,60}?)\s+—\s+(.{4,60})$/,
   /^(.{1,60}?)\s+[–•·-]\s+(.{4,60})$/,
   /^([^:]{1,60}?)\s?[[(]([^\])]{4,60})[\])]$/,
-  /^([^:]{1,60}?)\s*((?:Today|Yesterday) at .{4,10})$/,
+  /^([^:]{1,60}?)\s*((?:Today|Yesterday)\s+at\s.{4,10})$/,
 ];
 const HEADING_READERS = [
   ...NAME_THEN_TIME.map((pattern) => (line: Line) => readHeading(pattern, line)),

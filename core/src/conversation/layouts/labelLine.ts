@@ -1,5 +1,5 @@
 import { cleanLabel } from '../labels.ts';
-import { type Line, trimVisible } from '../lines.ts';
+import { type Line, tidy, trimVisible } from '../lines.ts';
 import { readStamp } from '../stamps.ts';
 import { SAYS } from '../wording/labels.ts';
 import type { Header } from './gather.ts';
@@ -15,7 +15,7 @@ const BULLET = /^(?:[-•>#]{1,3}\s{0,3}|\*\s|\d{1,3}[.)]\s)?(?:\*{1,2}|__|_(?=\
 const ASIDE = String.raw`(?:\s?[([]([^)\]]{1,40})[)\]]|,?\s(?:at\s)?\d\d?(?::\d\d(?:\s?[ap]m)?|\s?[ap]m))?`;
 const BOLD_END = String.raw`(?:\*{1,2}|__)?`;
 
-const TOLD = /^(\S{1,20} \w{4,9}),? (["“].+["”])$/;
+const TOLD = /^(\S{1,20}\s+\w{4,9}),?\s+(["“].+["”])$/;
 
 /** Every form has one of these, and most messages have none. */
 const SEPARATOR = /[:：–—→>=;)\]】\t-]/;
@@ -36,7 +36,7 @@ const FORMS = {
 /** A line of a chat that is told as a story: `He said "maybe"`. */
 export function readToldLine(line: Line): LabelLine | null {
   const [, telling = '', text = ''] = TOLD.exec(line.text) ?? [];
-  return SAYS.test(telling) ? { label: cleanLabel(telling), text, form: 'colon' } : null;
+  return SAYS.test(tidy(telling)) ? { label: cleanLabel(telling), text, form: 'colon' } : null;
 }
 
 export function readLabelLine(line: Line): LabelLine | null {

@@ -15,10 +15,10 @@ type Places = [Place, ...Place[]];
 
 /** A capital or a Chinese pronoun starts a label even where the space before it was lost. */
 const LABEL =
-  /\*{0,2}(\p{Lu}\p{Ll}{1,19}|[我她他]|(?<!\p{L})(?:\p{Lu}{1,20}|\p{Ll}{1,20}|\p{Lo}{1,8}(?<![我她他])))\*{0,2}(?: ?[:：](?!\/\/|[()])|(?<=Me|Her|Him|Them) - )/gu;
-const NAME_WORD = /\p{Lu}\p{Ll}{1,19} $/u;
-const OPENING_WHOLE_NAME = /^(?:\p{Lu}\p{Ll}+ ){1,2}\p{Lu}\p{Ll}*:/u;
-const DATE = /\[[^[\]]{8,40}\] [^:[\]]{1,40}: |(?<!\d)\d{1,4}([./-])\d\d?\1\d{1,4},?\s[^-]{4,16}\s-\s/g;
+  /\*{0,2}(\p{Lu}\p{Ll}{1,19}|[我她他]|(?<!\p{L})(?:\p{Lu}{1,20}|\p{Ll}{1,20}|\p{Lo}{1,8}(?<![我她他])))\*{0,2}(?:\s?[:：](?!\/\/|[()])|(?<=Me|Her|Him|Them)\s+-\s)/gu;
+const NAME_WORD = /\p{Lu}\p{Ll}{1,19}\s+$/u;
+const OPENING_WHOLE_NAME = /^(?:\p{Lu}\p{Ll}+\s+){1,2}\p{Lu}\p{Ll}*:/u;
+const DATE = /\[[^[\]]{8,40}\]\s[^:[\]]{1,40}:\s|(?<!\d)\d{1,4}([./-])\d\d?\1\d{1,4},?\s[^-]{4,16}\s-\s/g;
 const OPENS_WITH_DATE = /^\[|^\d{1,4}[./-]\d/;
 /** Beyond this many lines a paste has plainly kept its line breaks. */
 const MOST_LINES = 4;
@@ -40,7 +40,7 @@ export function restoreLineBreaks(lines: Line[], names: KnownNames): Line[] {
       text
         .slice(start, places[piece])
         .trimEnd()
-        .replace(/ [/|]$/, ''),
+        .replace(/\s[/|]$/, ''),
     );
   });
   return splitLines(pieces.join('\n'));
@@ -102,7 +102,7 @@ function withWholeNames(candidates: Places[], text: string, isKnown: (label: str
         ? others.every((place) => wordBefore(place) === word)
         : first.start === word.length ||
           isKnown(word.trim()) ||
-          (opensWithWholeName && !first.label.includes(' '));
+          (opensWithWholeName && !/\s/.test(first.label));
     const withWord = ({ label, start, end }: Place): Place => ({
       label: word + label,
       start: start - word.length,

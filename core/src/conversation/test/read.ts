@@ -16,4 +16,8 @@ export type Case = [name: string, paste: string, expected: string, userName?: st
 
 export function check(...[, paste, expected, userName, matchAlias]: Case): void {
   expect(read(paste, userName, matchAlias)).toBe(expected);
+  const even = (reading: string) => reading.replace(/[^\S\n]+/g, ' ');
+  for (const space of ['\u00A0', '  ']) {
+    expect(even(read(paste.replaceAll(' ', space), userName, matchAlias))).toBe(even(expected));
+  }
 }
