@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { button, expect, expectAccessible, field, shown, test } from './test/fixtures.ts';
+import { button, expect, expectAccessible, field, settled, shown, test } from './test/fixtures.ts';
 import { cards, CHAT, openTab, previewChat } from './test/steps.ts';
 
 const SCREENS = resolve(import.meta.dirname, '../eval/cases/screens');
@@ -111,6 +111,16 @@ test('an empty paste and a group chat are told why they cannot be read', async (
     ['Ash', 'Blake', 'Cam', 'Ash', 'Blake', 'Cam'].map((name) => `${name}: hi all`).join('\n'),
   );
   await expect(shown(page, 'That looks like a group chat')).toBeVisible();
+});
+
+test('a long paste leaves its button above the tabs on a short screen', async ({ page, open }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open('analyse');
+  await field(page, 'The conversation').fill(`${CHAT}\n`.repeat(5));
+  await settled(page);
+  const preview = (await button(page, 'Preview chat').boundingBox())!;
+  const tabs = (await page.getByRole('tablist').boundingBox())!;
+  expect(preview.y + preview.height).toBeLessThanOrEqual(tabs.y);
 });
 
 test('a chat over the limit offers to keep its newest part', async ({ page, user, open }) => {

@@ -1,7 +1,7 @@
 import { cleanText, countCharacters } from '@reply-coach/core';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 import { sizes, spacing, themedStyles, typography, useColors } from '../../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -27,13 +27,16 @@ export function FormField(props: PropsWithChildren<Props>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const screen = useWindowDimensions();
   const [isFocused, setFocused] = useState(false);
 
   const length = limit ? countCharacters(cleanText(value)) : 0;
   const excess = limit ? length - limit : 0;
   const problem = excess > 0 ? t('form.overLimit', { count: excess }) : error;
   const border = problem ? colors.error : isFocused ? colors.accentFill : 'transparent';
-  const height = lines * typography.message.lineHeight;
+  const minHeight = lines * typography.message.lineHeight;
+  // Any taller, and a paste would push the form's button off a short screen.
+  const maxHeight = Math.max(minHeight, Math.min(2 * minHeight, screen.height / 3));
 
   return (
     <Card style={[styles.card, isInset && styles.inset, { borderColor: border }]}>
@@ -54,7 +57,7 @@ export function FormField(props: PropsWithChildren<Props>): ReactNode {
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, lines > 1 && [styles.longInput, { minHeight: height, maxHeight: 2 * height }]]}
+        style={[styles.input, lines > 1 && [styles.longInput, { minHeight, maxHeight }]]}
       />
       <FieldError error={problem} />
       {children}
