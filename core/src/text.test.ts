@@ -7,6 +7,7 @@ it.each([
   ['a\0b\uD83Dc', 'abc'],
   ['\uFEFF one\r\ntwo ', 'one\ntwo'],
   ['\u200E\u200B ', ''],
+  ['\u3164\uFE0F\u2800', ''],
   ['👩‍🚀', '👩‍🚀'],
 ])('cleans %j to %j', (raw, clean) => {
   expect(cleanText(raw)).toBe(clean);

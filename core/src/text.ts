@@ -2,7 +2,8 @@
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
 // No language stacks this many marks, and normalising such a run takes quadratic time.
 const MARK_PILE = /(\p{M}{31,})/u;
-const VISIBLE = /[^\s\p{Cf}\p{Cc}\p{Cs}]/u;
+// U+2800, the Braille cell with no dots, is how people send a blank message.
+const VISIBLE = /[^\s\p{Cf}\p{Cc}\p{Cs}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** Makes any text safe to store and compare. Text with nothing visible in it becomes empty. */
 export function cleanText(text: string): string {

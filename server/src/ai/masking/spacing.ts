@@ -2,7 +2,7 @@ import type { Span } from './tokens.ts';
 
 const ANY_SPACE = /[\p{Zs}\t]/gu;
 /** Joiners stay, since they are part of emoji and of Persian and Indic words. */
-const INVISIBLE = /[\p{Cf}--[\u200C\u200D]]/v;
+const INVISIBLE = /[^\P{Cf}\u200C\u200D]/u;
 
 export interface EvenText {
   /** With plain, single spaces and no invisible marks, as the patterns expect. */
