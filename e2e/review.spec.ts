@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { button, clipboard, expect, expectAccessible, field, shown, test } from './test/fixtures.ts';
+import { signOut } from './test/steps.ts';
 
 const BIO = 'Nurse who bakes on days off';
 const COLOURS = ['teal', 'coral', 'gold', 'navy'];
@@ -134,8 +135,6 @@ test('picked photos outlast a restart, and go at sign-out', async ({ page, open 
   await page.reload();
   await expect(button(page, /^Remove photo/)).toHaveCount(2);
 
-  await button(page, 'Settings').click();
-  await button(page, 'Sign out').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('base64');
 });

@@ -1,5 +1,5 @@
 import { button, expect, expectAccessible, field, shown, test } from './test/fixtures.ts';
-import { cards, getReplies, onboard, openTab, requestMail, signInByCode } from './test/steps.ts';
+import { cards, getReplies, onboard, openTab, requestMail, signInByCode, signOut } from './test/steps.ts';
 
 test('check 1: a new account onboards and meets Milo, with no messages', async ({ page, server }) => {
   await page.goto('/');
@@ -115,4 +115,18 @@ test('a 401 returns to Welcome and wipes the device', async ({ page, user, open 
   await expect(field(page, 'E-mail')).toBeVisible();
   const stored = await page.evaluate(() => JSON.stringify(localStorage));
   for (const secret of ['flamingos', user.token, user.id]) expect(stored).not.toContain(secret);
+});
+
+test('a second tab follows signing in and out, and keeps nothing', async ({ page, server, context }) => {
+  const { email } = await server.newUser();
+  const other = await context.newPage();
+  await other.goto('/');
+  await page.goto('/');
+  await signInByCode(page, server, email);
+  await openTab(other, 'Generate');
+  await field(other, 'Their message').fill('a secret about flamingos');
+
+  await signOut(page);
+  await expect(field(other, 'E-mail')).toBeVisible();
+  await expect.poll(() => other.evaluate(() => JSON.stringify(localStorage))).not.toContain('user:');
 });

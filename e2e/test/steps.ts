@@ -54,3 +54,9 @@ export const cutOffApi = (page: Page) =>
     (url) => !url.pathname.startsWith('/app'),
     (route) => route.abort(),
   );
+
+export async function signOut(page: Page) {
+  await button(page, 'Settings').click();
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}

@@ -8,14 +8,14 @@ import type {
 } from '@reply-coach/core';
 import { api } from './api';
 import { beginSession, endSession } from './sessionService';
-import { createStoredState } from './storedState';
+import { createSharedState } from './storedState';
 
 interface MailRequest extends EmailStarted {
   email: string;
 }
 
 /** Stored, because the user leaves for their mail app and may come back to a fresh launch. */
-export const mailRequestStore = createStoredState<{ request: MailRequest | null }>('mailRequest', {
+export const mailRequestStore = createSharedState<{ request: MailRequest | null }>('mailRequest', {
   request: null,
 });
 

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Session } from '@reply-coach/core';
-import { createStoredState } from './storedState';
+import { createSharedState } from './storedState';
 
 const USER_KEY_PREFIX = 'user:';
 
 /** The one place that knows where the token is kept. */
-export const sessionStore = createStoredState<{ session: Session | null }>('session', { session: null });
+export const sessionStore = createSharedState<{ session: Session | null }>('session', { session: null });
 
 export const currentSession = (): Session | null => sessionStore.getState().session;
 

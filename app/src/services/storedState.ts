@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 export interface StoredState<State> extends StoreApi<State> {
   /** Settles once what was stored has been read, or found unreadable. */
   restored: Promise<void>;
+  reread: () => Promise<void>;
 }
 
 /** Android cannot read back a value over 2 MB, and a browser holds about 5 MB in all. */
@@ -32,5 +34,13 @@ export function createStoredState<State extends object>(
       skipHydration: true,
     }),
   );
-  return { ...store, restored: Promise.resolve(store.persist.rehydrate()) };
+  const reread = async (): Promise<void> => store.persist.rehydrate();
+  return { ...store, restored: reread(), reread };
+}
+
+/** Stored state that a browser's tabs keep in step. A phone runs only one copy of the app. */
+export function createSharedState<State extends object>(name: string, initial: State): StoredState<State> {
+  const state = createStoredState(name, initial);
+  if (Platform.OS === 'web') window.addEventListener('storage', ({ key }) => key === name && state.reread());
+  return state;
 }
