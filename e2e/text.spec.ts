@@ -118,6 +118,13 @@ test('a long address stays on the screen', async ({ page, server }) => {
   await expectAsTyped(page, email);
 });
 
+test('a long coach name leaves room for the header’s buttons', async ({ page, server, open }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await open('coach', await server.newUser({ coachName: 'W'.repeat(20) }));
+  await expect(shown(page, '15 left')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Settings')).toBeInViewport({ ratio: 1 });
+});
+
 test('the page is barred from every other origin', async ({ page }) => {
   const policy = (await page.goto('/app/'))!.headers()['content-security-policy'];
   const sources = policy.split(';').flatMap((directive) => directive.trim().split(' ').slice(1));

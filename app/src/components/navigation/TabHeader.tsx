@@ -43,5 +43,5 @@ export const TabHeader = memo(function TabHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.header + spacing.xs, gap: 0, paddingLeft: spacing.l, paddingRight: 6 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
