@@ -18,7 +18,8 @@ p { margin: 0 0 24px; color: var(--quiet); }
 a { display: block; margin-bottom: 12px; padding: 12px 16px; border: 2px solid var(--violet);
   border-radius: 8px; color: var(--link); font-weight: 600; text-decoration: none; }
 a:active { opacity: 0.8; }
-#app { background: var(--violet); color: #fff; }
+@media (pointer: coarse) { #app { background: var(--violet); color: #fff; } }
+@media not (pointer: coarse) { #browser { background: var(--violet); color: #fff; } }
 small { display: block; margin: 20px 0 16px; color: var(--quiet); font-size: 14px; }
 `;
 
