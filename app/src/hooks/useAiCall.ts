@@ -20,10 +20,15 @@ interface Attempt<Request> {
   key: string;
 }
 
+/** An attempt as the device keeps it while it is out. */
+export interface SentAttempt<Request> extends Attempt<Request> {
+  sentAt: number;
+}
+
 export interface AiCall<Request> {
   send: (request: Request) => void;
-  /** Takes up an attempt from before a restart. Its key collects any answer without paying again. */
-  resume: (attempt: Attempt<Request>) => void;
+  /** Takes up an attempt that a restart cut off, without paying again. False if it is too old. */
+  resume: (attempt: SentAttempt<Request>) => boolean;
   /** Sends the failed request again. */
   retry: () => void;
   /** The request being answered now. */
@@ -34,6 +39,8 @@ export interface AiCall<Request> {
   error: Error | null;
   clearError: () => void;
 }
+
+const RESUME_WITHIN_MS = 10 * 60_000;
 
 const PAYWALL_REASONS: Partial<Record<string, 'limit' | 'locked'>> = {
   free_limit: 'limit',
@@ -102,7 +109,11 @@ export function useAiCall<Request, Result>(options: AiCallOptions<Request, Resul
 
   return {
     send,
-    resume: start,
+    resume({ sentAt, ...attempt }) {
+      const isRecent = Date.now() - sentAt < RESUME_WITHIN_MS;
+      if (isRecent) start(attempt);
+      return isRecent;
+    },
     retry: () => failure && send(failure.request),
     pending: last?.status === 'pending' ? last.request : undefined,
     failed: failure?.request,

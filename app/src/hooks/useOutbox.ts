@@ -4,9 +4,6 @@ import { useAiCall } from './useAiCall';
 import { useDraft } from './useDraft';
 import { useIsOnline } from './useIsOnline';
 
-/** A message cut off by a restart is taken up again within this time. Later, it goes back into the box. */
-const RESUME_WITHIN_MS = 10 * 60_000;
-
 interface Outgoing {
   message: string;
   key: string;
@@ -70,8 +67,7 @@ export function useOutbox<Result>({ draftKey, limit, newestId, call, onResult }:
   const recover = useEffectEvent(() => {
     if (!outgoing || isSending) return;
     const { message, key, sentAt } = outgoing;
-    if (Date.now() - sentAt < RESUME_WITHIN_MS) aiCall.resume({ request: message, key });
-    else giveBack(message);
+    if (!aiCall.resume({ request: message, key, sentAt })) giveBack(message);
   });
   useEffect(() => recover(), []);
 

@@ -43,7 +43,11 @@ export function useAnalyse(): Analyse {
     replyService.analyse,
     // Another chat may have been opened from Generate in the meantime.
     (sent) =>
-      setDraft((current) => (current.turns === sent.transcript ? { ...current, stage: 'result' } : current)),
+      setDraft((current) =>
+        JSON.stringify(current.turns) === JSON.stringify(sent.transcript)
+          ? { ...current, stage: 'result' }
+          : current,
+      ),
   );
 
   const transcript = pending?.transcript;
