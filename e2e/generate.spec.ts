@@ -87,6 +87,17 @@ test('Retry after a lost answer collects it without a second charge', async ({ p
   expect(server.standIn.prompts).toHaveLength(1);
 });
 
+test('replies that a restart cut off arrive after it, charged once', async ({ page, server, open }) => {
+  server.standIn.queue({ firstTokenMs: 2000 });
+  await open('generate');
+  await getReplies(page, 'hey');
+  await expect.poll(() => server.standIn.prompts.length).toBe(1);
+  await page.reload();
+  await expect(cards(page)).toHaveCount(4);
+  await expect(shown(page, '14 left')).toBeVisible();
+  expect(server.standIn.prompts).toHaveLength(1);
+});
+
 test('a lost answer is also collected by typing the same message again', async ({ page, server, open }) => {
   await open('generate');
   await page.route('/generate', async (route) => void (await route.fetch(), await route.abort()), {
@@ -186,6 +197,17 @@ test('an edited reply is copied and saved on a match added from the picker', asy
   await button(page, 'Match: Canoe. Change').click();
   await button(page, 'Manage matches').click();
   await expect(shown(page, 'You: hey, how is the boat')).toBeVisible();
+});
+
+test('a reply is saved on a match who is picked only afterwards', async ({ page, user, open }) => {
+  const { body: match } = await user.post('/matches', { alias: 'Sam' });
+  await open('generate');
+  await getReplies(page, 'hey');
+  await button(page, 'Pick a match').click();
+  await page.getByRole('dialog').getByText('Sam').click();
+  await button(page, 'Use & save').first().click();
+  await expect(button(page, 'Saved')).toBeVisible();
+  expect((await user.get(`/matches/${match.id}`)).body.latestReply).toBe(await clipboard(page));
 });
 
 test('Copy asks for what a blank stands for', async ({ page, server, open }) => {

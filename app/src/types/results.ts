@@ -6,6 +6,8 @@ export type ReplyView = ReplyWording & Partial<ReplyDraft>;
 /** A set of replies, finished or still arriving. It has an `id` once it is saved. */
 export interface RepliesView extends Partial<Omit<ReplySet, 'options'>> {
   options: ReplyView[];
+  /** Where to save a reply if the set was made with no match. */
+  pickedMatchId?: string;
 }
 
 /** An analysis, finished or still arriving. What the device counted is there from the start. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.ts';
 import { analysisSchema } from './analysis.ts';
-import { requiredText } from './common.ts';
+import { idSchema, requiredText } from './common.ts';
 import { generationSchema } from './replies.ts';
 
 export const historyEntrySchema = z.discriminatedUnion('kind', [generationSchema, analysisSchema]);
@@ -11,5 +11,6 @@ export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 export const replyChoiceSchema = z.object({
   chosenIndex: z.int().min(0),
   text: requiredText(LIMITS.reply).optional(),
+  matchId: idSchema.nullish().describe('The match to save it on, if the entry has none'),
 });
 export type ReplyChoice = z.infer<typeof replyChoiceSchema>;

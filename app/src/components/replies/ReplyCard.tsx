@@ -23,6 +23,7 @@ interface Props {
   option: ReplyView;
   /** Undefined while the set is still arriving, when only Copy works. */
   entryId: string | undefined;
+  pickedMatchId: string | undefined;
   index: number;
   /** False where holding a boundary or closing kindly matters more than getting an answer. */
   isRated: boolean;
@@ -32,7 +33,7 @@ interface Props {
 type Action = 'copy' | 'use';
 
 export const ReplyCard = memo(function ReplyCard(props: Props): ReactNode {
-  const { option, entryId, index, isRated, isChosen } = props;
+  const { option, entryId, pickedMatchId, index, isRated, isChosen } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const copy = useCopy();
@@ -59,7 +60,7 @@ export const ReplyCard = memo(function ReplyCard(props: Props): ReactNode {
     const wasCopied = await copy(reply);
     if (action === 'use' && entryId && fits) {
       choice.mutate(
-        { id: entryId, chosenIndex: index, text: reply, wasCopied },
+        { id: entryId, chosenIndex: index, text: reply, matchId: pickedMatchId, wasCopied },
         { onSuccess: () => setEdit(undefined) },
       );
     }

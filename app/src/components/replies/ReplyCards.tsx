@@ -18,7 +18,8 @@ interface Props {
   expected: number;
 }
 
-export function ReplyCards({ replies: { id, stance, options, chosenIndex }, expected }: Props): ReactNode {
+export function ReplyCards({ replies, expected }: Props): ReactNode {
+  const { id, stance, options, chosenIndex, pickedMatchId } = replies;
   const { t } = useTranslation();
   const isArriving = id === undefined;
   const isRated = stance === 'engage';
@@ -34,6 +35,7 @@ export function ReplyCards({ replies: { id, stance, options, chosenIndex }, expe
         <ReplyCard
           option={option}
           entryId={id}
+          pickedMatchId={pickedMatchId}
           index={index}
           isRated={isRated}
           isChosen={index === chosenIndex}

@@ -37,6 +37,18 @@ test('using a reply saves it on the match, and a change of mind replaces it', as
   expect((await user.patch(`/matches/${match.id}`, { notes: 'x' })).body.latestReply).toBe('saturday?');
 });
 
+test("a match picked late gets the reply, unless the entry has one or the match is someone else's", async () => {
+  const [{ user, match, saved }, stranger] = [await userWithEntry(), await userWithEntry()];
+  const { body: other } = await user.post('/matches', { alias: 'Other' });
+  const path = `/history/${(await addGeneration(server.db, user.id, 'hello')).id}`;
+  expect((await user.patch(path, { chosenIndex: 0, matchId: stranger.match.id })).status).toBe(404);
+
+  await user.patch(path, { chosenIndex: 0, matchId: match.id });
+  const { body } = await user.patch(path, { chosenIndex: 1, matchId: other.id });
+  expect(body.matchId).toBe(match.id);
+  expect(await saved()).toEqual([OPTIONS[1]!.text]);
+});
+
 test('a double tap saves one reply', async () => {
   const { user, saved, path } = await userWithEntry();
   const answers = await Promise.all([0, 0, 0].map((chosenIndex) => user.patch(path, { chosenIndex })));

@@ -66,7 +66,7 @@ export function chooseReply(
   db: Database,
   userId: string,
   id: string,
-  { chosenIndex, text: edited }: ReplyChoice,
+  { chosenIndex, text: edited, matchId: picked }: ReplyChoice,
 ): Promise<HistoryEntry> {
   return db.transaction(async (tx) => {
     // Deleting the match or the account takes this lock first too. Otherwise the two can deadlock.
@@ -82,11 +82,12 @@ export function chooseReply(
       chosenIndex,
       options: row.body.options.with(chosenIndex, { ...chosen, text }),
     };
-    await tx.update(history).set({ body }).where(isThisEntry);
-    if (row.matchId) {
+    const matchId = row.matchId ?? (picked ? (await findOwned(tx, matches, userId, picked)).id : null);
+    await tx.update(history).set({ body, matchId }).where(isThisEntry);
+    if (matchId) {
       await tx.delete(savedReplies).where(eq(savedReplies.entryId, id));
-      await tx.insert(savedReplies).values({ userId, matchId: row.matchId, entryId: id, text });
+      await tx.insert(savedReplies).values({ userId, matchId, entryId: id, text });
     }
-    return toEntry({ ...row, body });
+    return toEntry({ ...row, body, matchId });
   });
 }

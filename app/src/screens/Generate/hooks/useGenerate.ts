@@ -72,7 +72,9 @@ export function useGenerate(): Generate {
   const arriving = pending && { input: pending.input, replies: assemble(parts) };
   // After a failure, replies to another message would pass for the answer.
   const finished =
-    entry && (!failed || failed.input === entry.input) ? { input: entry.input, replies: entry } : undefined;
+    entry && (!failed || failed.input === entry.input)
+      ? { input: entry.input, replies: { ...entry, pickedMatchId: match?.id } }
+      : undefined;
 
   return {
     input,
