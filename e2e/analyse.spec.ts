@@ -91,6 +91,22 @@ test('corrections reach the model and outlast a failure and a restart', async ({
   ]);
 });
 
+test('an analysis that a restart cut off halfway arrives after it, charged once', async ({
+  page,
+  server,
+  open,
+}) => {
+  server.standIn.queue({ tokensPerSecond: 80 });
+  await open('analyse');
+  await previewChat(page);
+  await button(page, 'Analyse chat').click();
+  await expect(page.getByTestId('verdict')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'New analysis')).toBeEnabled();
+  await expect(shown(page, '14 left')).toBeVisible();
+  expect(server.standIn.prompts).toHaveLength(1);
+});
+
 test('the counted signals show offline, with text alternatives', async ({ page, context, open }) => {
   await open('analyse');
   await expect(field(page, 'The conversation')).toBeVisible();
@@ -193,6 +209,42 @@ test('screenshots are read on the device and go through to a result', async ({ p
   await button(page, 'Analyse chat').click();
   await expect(cards(page)).toHaveCount(3);
   expect(uploads).toEqual(['/analyse']);
+});
+
+test('screenshots fill the box, and the name above them stays masked after an edit', async ({
+  page,
+  server,
+  open,
+}) => {
+  const box = field(page, 'The conversation');
+  await open('analyse');
+  await box.fill('Me: another chat');
+  await importPictures(page, 'Screenshots', `${SCREENS}/dev-s1-tinder-light.png`);
+  await button(page, 'Replace').click(READING);
+  await button(page, 'Back').click();
+  await expect(box).toHaveValue(/^Them: I own one of a motorway service station$/m);
+
+  await previewChat(page, `${await box.inputValue()}\nMe: a table for Marnie then`);
+  await expect(turns(page, 'me')).toHaveCount(5);
+  await button(page, 'Analyse chat').click();
+  await expect(cards(page)).toHaveCount(3);
+  expect(JSON.stringify(server.standIn.prompts)).toContain('a table for {NAME1} then');
+});
+
+test('corrections are not undone without a question', async ({ page, open }) => {
+  await open('analyse');
+  await previewChat(page);
+  await turns(page, 'me').first().click();
+  await button(page, 'Back').click();
+  await previewChat(page, `${CHAT}\nMe: friday?`);
+  await button(page, 'Cancel').click();
+  await previewChat(page);
+  await expect(turns(page, 'me')).toHaveCount(2);
+
+  await button(page, 'Back').click();
+  await previewChat(page, `${CHAT}\nMe: friday?`);
+  await button(page, 'Read it again').click();
+  await expect(turns(page, 'me')).toHaveCount(4);
 });
 
 test('Generate fills in the match’s latest messages from a screenshot', async ({ page, open }) => {

@@ -2,6 +2,7 @@ export * from './blanks.ts';
 export * from './conversation/keepNewest.ts';
 export * from './conversation/read.ts';
 export type * from './conversation/types.ts';
+export * from './conversation/write.ts';
 export * from './limits.ts';
 export * from './practice.ts';
 export * from './ranking.ts';

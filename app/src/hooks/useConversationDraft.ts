@@ -1,4 +1,10 @@
-import { readConversation, type RejectReason, type ScreenshotReading, type Turn } from '@reply-coach/core';
+import {
+  readConversation,
+  type RejectReason,
+  type ScreenshotReading,
+  type Turn,
+  writeConversation,
+} from '@reply-coach/core';
 import { useProfile } from './useAccount';
 import { type SetDraft, useDraft } from './useDraft';
 import { usePickedMatch } from './useMatches';
@@ -10,10 +16,11 @@ export interface ConversationDraft {
   stage: 'paste' | 'preview' | 'result';
   text: string;
   rejection: RejectReason | null;
-  /** The text that `turns` were read from; empty for screenshots. */
+  /** The text that `turns` were read from. */
   source: string;
   /** With the user's corrections. */
   turns: Turn[];
+  isCorrected?: boolean;
   names: string[];
   question: SideQuestion | null;
   /** Positions, from 1, of screenshots that held no chat. */
@@ -38,8 +45,10 @@ export function useConversationDraft(): ConversationActions {
 
   function read(text: string): ConversationDraft {
     const reading = readConversation(text, { userName, matchAlias: match?.alias });
-    if (reading.outcome === 'reject') return { ...EMPTY, text, rejection: reading.reason };
-    const { turns, names } = reading;
+    // The name above a screenshot is not in its text, and must stay masked when that is edited.
+    const names = reading.names.length > 0 ? reading.names : draft.names;
+    if (reading.outcome === 'reject') return { ...EMPTY, text, names, rejection: reading.reason };
+    const { turns } = reading;
     const question = reading.reason === 'unknown_names' ? reading.sides : (reading.reason ?? null);
     return { ...UNREAD, stage: 'preview', text, source: text, turns, names, question };
   }
@@ -53,7 +62,8 @@ export function useConversationDraft(): ConversationActions {
     },
     openScreenshots({ turns, names, picturesWithoutChat }) {
       const skippedPictures = picturesWithoutChat.map((index) => index + 1);
-      setDraft(({ text }) => ({ ...UNREAD, stage: 'preview', text, turns, names, skippedPictures }));
+      const text = writeConversation(turns);
+      setDraft({ ...UNREAD, stage: 'preview', text, source: text, turns, names, skippedPictures });
     },
   };
 }

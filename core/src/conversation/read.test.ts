@@ -1,7 +1,13 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { countSignals, looksLikeConversation, MEDIA_TURN, readConversation } from '../index.ts';
+import {
+  countSignals,
+  looksLikeConversation,
+  MEDIA_TURN,
+  readConversation,
+  writeConversation,
+} from '../index.ts';
 import { turnSchema } from '../schemas/index.ts';
 
 const cases = readFileSync(new URL('../../../eval/cases/pastes.jsonl', import.meta.url), 'utf8')
@@ -44,6 +50,13 @@ it.each<[string, (text: string) => string]>([
       JSON.stringify(summarise(change(paste.text), paste)) !== JSON.stringify(summarise(paste.text, paste)),
   );
   expect(changed.map(({ id }) => id).join(' ')).toBe('');
+});
+
+it('reads back the one-line messages of a screenshot once they are written out', () => {
+  for (const paste of cases) {
+    const turns = paste.expect.turns.map((turn) => ({ ...turn, text: turn.text.replace(/\n+/g, ' ') }));
+    expect(readConversation(writeConversation(turns)).turns).toEqual(turns);
+  }
 });
 
 it('lists names and numbers for masking, but not pronouns or initials', () => {

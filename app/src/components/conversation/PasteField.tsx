@@ -33,20 +33,29 @@ export function PasteField({ onPaste, screenshots, screenshotsLabel, ...field }:
   const { t } = useTranslation();
   const paste = usePaste(onPaste);
   const { start, progress, problem } = screenshots;
+  // The recognised text is about to take the place of anything typed meanwhile.
+  const isReading = progress !== null;
   return (
     <>
-      <FormField {...field} autoCorrect={false} autoCapitalize="none">
+      <FormField {...field} readOnly={isReading} autoCorrect={false} autoCapitalize="none">
         <Divider />
         <Row spreads gap="xxs" style={styles.actions}>
           <Row wraps fills gap="xxs">
-            <Button isSmall kind="plain" icon="clipboard" label={t('clipboard.paste')} onPress={paste} />
+            <Button
+              isSmall
+              kind="plain"
+              icon="clipboard"
+              label={t('clipboard.paste')}
+              onPress={paste}
+              disabled={isReading}
+            />
             <Button
               isSmall
               kind="plain"
               icon="image"
               label={screenshotsLabel}
               onPress={start}
-              disabled={progress !== null}
+              disabled={isReading}
             />
           </Row>
           {field.value !== '' && (

@@ -23,14 +23,16 @@ export function useCorrections(): Corrections {
         const turns = edit(draft.turns);
         return { ...draft, turns, stage: turns.length > 0 ? 'preview' : 'paste' };
       });
-    const changeOne = (index: number, edit: (turn: Turn) => Turn): void =>
-      change((turns) => turns.map((turn, at) => (at === index ? edit(turn) : turn)));
+    function changeOne(index: number, edit: (turn: Turn) => Turn | []): void {
+      change((turns) => turns.flatMap((turn, at) => (at === index ? edit(turn) : turn)));
+      setDraft((draft) => ({ ...draft, isCorrected: true }));
+    }
     const swapAll = (): void => change((turns) => turns.map(flipped));
 
     return {
       flip: (index) => changeOne(index, flipped),
       reword: (index, text) => changeOne(index, (turn) => ({ ...turn, text })),
-      remove: (index) => change((turns) => turns.filter((_, at) => at !== index)),
+      remove: (index) => changeOne(index, () => []),
       swapAll,
       answer(shouldSwap) {
         if (shouldSwap) swapAll();
