@@ -245,6 +245,11 @@ test('corrections are not undone without a question', async ({ page, open }) => 
   await previewChat(page, `${CHAT}\nMe: friday?`);
   await button(page, 'Read it again').click();
   await expect(turns(page, 'me')).toHaveCount(4);
+
+  await button(page, 'Swap all').click();
+  await button(page, 'Back').click();
+  await previewChat(page);
+  await expect(button(page, 'Read it again')).toBeVisible();
 });
 
 test('Generate fills in the match’s latest messages from a screenshot', async ({ page, open }) => {

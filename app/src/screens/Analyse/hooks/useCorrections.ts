@@ -1,6 +1,6 @@
 import { keepNewest, type Turn } from '@reply-coach/core';
 import { useMemo } from 'react';
-import { useConversationDraft } from '../../../hooks/useConversationDraft';
+import { type ConversationDraft, useConversationDraft } from '../../../hooks/useConversationDraft';
 
 export interface Corrections {
   flip: (index: number) => void;
@@ -18,26 +18,22 @@ const flipped = (turn: Turn): Turn => ({ ...turn, speaker: turn.speaker === 'me'
 export function useCorrections(): Corrections {
   const { setDraft } = useConversationDraft();
   return useMemo(() => {
-    const change = (edit: (turns: Turn[]) => Turn[]): void =>
+    const change = (edit: (turns: Turn[]) => Turn[], also?: Partial<ConversationDraft>): void =>
       setDraft((draft) => {
         const turns = edit(draft.turns);
-        return { ...draft, turns, stage: turns.length > 0 ? 'preview' : 'paste' };
+        return { ...draft, ...also, turns, stage: turns.length > 0 ? 'preview' : 'paste' };
       });
-    function changeOne(index: number, edit: (turn: Turn) => Turn | []): void {
-      change((turns) => turns.flatMap((turn, at) => (at === index ? edit(turn) : turn)));
-      setDraft((draft) => ({ ...draft, isCorrected: true }));
-    }
-    const swapAll = (): void => change((turns) => turns.map(flipped));
+    const correct = (edit: (turn: Turn, index: number) => Turn | []): void =>
+      change((turns) => turns.flatMap(edit), { isCorrected: true });
 
     return {
-      flip: (index) => changeOne(index, flipped),
-      reword: (index, text) => changeOne(index, (turn) => ({ ...turn, text })),
-      remove: (index) => changeOne(index, () => []),
-      swapAll,
-      answer(shouldSwap) {
-        if (shouldSwap) swapAll();
-        setDraft((draft) => ({ ...draft, question: null }));
-      },
+      flip: (index) => correct((turn, at) => (at === index ? flipped(turn) : turn)),
+      reword: (index, text) => correct((turn, at) => (at === index ? { ...turn, text } : turn)),
+      remove: (index) => correct((turn, at) => (at === index ? [] : turn)),
+      swapAll: () => correct(flipped),
+      // A new reading offers these two again, so they are not lost with it.
+      answer: (shouldSwap) =>
+        change((turns) => (shouldSwap ? turns.map(flipped) : turns), { question: null }),
       trimToNewest: () => change(keepNewest),
     };
   }, [setDraft]);
