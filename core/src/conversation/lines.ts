@@ -5,6 +5,8 @@ export interface Line {
   /** Its place in the paste. */
   number: number;
   text: string;
+  /** The text as `tidy` leaves it, for wording in which capitals matter. */
+  tidied: string;
   /** The text as `fold` leaves it, for comparing with known wording. */
   plain: string;
   /** How many blank lines stand above it. */
@@ -35,10 +37,12 @@ export function splitLines(paste: string): Line[] {
     if (span) {
       const [text] = span;
       const margin = piece.slice(0, span.index);
+      const tidied = tidy(text);
       lines.push({
         number: lines.length,
         text,
-        plain: fold(text),
+        tidied,
+        plain: foldLetters(tidied),
         gap,
         margin,
         afterCrlf: pieces[index - 1] === '\r\n',
@@ -66,7 +70,11 @@ export function tidy(text: string): string {
 }
 
 export function fold(text: string): string {
-  return tidy(text).toLowerCase().replace(/’/g, "'");
+  return foldLetters(tidy(text));
+}
+
+function foldLetters(text: string): string {
+  return text.toLowerCase().replace(/’/g, "'");
 }
 
 let slots = 0;

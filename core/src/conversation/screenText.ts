@@ -1,5 +1,5 @@
 import { looksLikeName } from './labels.ts';
-import { type Line, oncePerLine, tidy } from './lines.ts';
+import { type Line, oncePerLine } from './lines.ts';
 import { hasYear, readStamp, type Stamp } from './stamps.ts';
 import { A_WHILE_AGO, EVENT, MATCH_BANNER, NOTICE, RECEIPT, SCREEN_WORDING } from './wording/notices.ts';
 
@@ -16,7 +16,7 @@ export function isScreenText(line: Line): boolean {
 export const isAppWording = oncePerLine(
   (line) =>
     APP_WORDINGS.some((wording) => wording.test(line.plain)) ||
-    WRITE_TO.test(tidy(line.text)) ||
+    WRITE_TO.test(line.tidied) ||
     isReceipt(line) ||
     isEvent(line),
 );
@@ -28,16 +28,16 @@ export const readDateLine = oncePerLine(({ plain }): Stamp | null => {
   return stamp.clock || stamp.hasDay || stamp.month || hasYear(stamp) ? stamp : null;
 });
 
-function isReceipt({ plain, text }: Line): boolean {
+function isReceipt({ plain, tidied }: Line): boolean {
   const receipt = RECEIPT.exec(plain);
   if (!receipt) return false;
   const [, detail] = receipt;
   if (detail === undefined || A_WHILE_AGO.test(detail)) return true;
-  return /^\S+ by \p{Lu}/u.test(tidy(text)) || readStamp(detail)?.hasOtherWords === false;
+  return /^\S+ by \p{Lu}/u.test(tidied) || readStamp(detail)?.hasOtherWords === false;
 }
 
 /** "Ansel liked your photo" is an event; "I liked your photo" is a message. */
-function isEvent({ plain, text }: Line): boolean {
-  const subject = tidy(text).slice(0, EVENT.exec(plain)?.[1]?.length ?? 0);
+function isEvent({ plain, tidied }: Line): boolean {
+  const subject = tidied.slice(0, EVENT.exec(plain)?.[1]?.length ?? 0);
   return subject !== '' && looksLikeName(subject) && !/^(?:[Ii]|[Ww]e)\b/.test(subject);
 }

@@ -1,6 +1,6 @@
 import { MEDIA_TURN } from '../../vocabulary.ts';
 import { cleanLabel, couldBeName, isCapitalised, knownSpeakers, pronounOf, speakerKey } from '../labels.ts';
-import { type Line, tidy } from '../lines.ts';
+import type { Line } from '../lines.ts';
 import { isScreenText, readDateLine } from '../screenText.ts';
 import type { KnownNames } from '../types.ts';
 import { QUOTE_HEAD, REPLIED, YOU_SENT } from '../wording/labels.ts';
@@ -52,10 +52,9 @@ function readRow(line: Line, isKnown: (label: string) => boolean, hasCapitals: b
   const row = { isScreen: isScreenText(line), endsBubble: line.plain === 'enter', isSure: false };
   if (row.isScreen || line.text.length > LONGEST_NAME_LINE) return row;
 
-  const text = tidy(line.text);
-  const sender = SENT_MEDIA.exec(text)?.[1];
-  const actor = sender ?? REPLIED.exec(text)?.[1];
-  const label = cleanLabel(actor ?? text);
+  const sender = SENT_MEDIA.exec(line.tidied)?.[1];
+  const actor = sender ?? REPLIED.exec(line.tidied)?.[1];
+  const label = cleanLabel(actor ?? line.tidied);
   if (!couldBeName(label) || !/[\p{L}\d]/u.test(label) || /^i\b/i.test(label)) return row;
 
   // "yo" is a greeting, and so is "you" in a chat whose labels have capitals.
