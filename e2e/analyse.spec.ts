@@ -226,6 +226,8 @@ test('screenshots fill the box, and the name above them stays masked after an ed
 
   await previewChat(page, `${await box.inputValue()}\nMe: a table for Marnie then`);
   await expect(turns(page, 'me')).toHaveCount(5);
+  await button(page, 'Back').click();
+  await previewChat(page, (await box.inputValue()).replaceAll('Me:', 'Jordan:'));
   await button(page, 'Analyse chat').click();
   await expect(cards(page)).toHaveCount(3);
   expect(JSON.stringify(server.standIn.prompts)).toContain('a table for {NAME1} then');

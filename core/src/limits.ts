@@ -19,6 +19,7 @@ export const LIMITS = {
   matchMessage: 2000,
   reply: 400,
   conversation: 8000,
+  speakerNames: 20,
   screenshots: 5,
   coachMessage: 2000,
   practiceMessage: 500,

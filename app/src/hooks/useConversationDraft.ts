@@ -1,4 +1,5 @@
 import {
+  LIMITS,
   readConversation,
   type RejectReason,
   type ScreenshotReading,
@@ -46,7 +47,7 @@ export function useConversationDraft(): ConversationActions {
   function read(text: string): ConversationDraft {
     const reading = readConversation(text, { userName, matchAlias: match?.alias });
     // The name above a screenshot is not in its text, and must stay masked when that is edited.
-    const names = reading.names.length > 0 ? reading.names : draft.names;
+    const names = [...new Set([...reading.names, ...draft.names])].slice(0, LIMITS.speakerNames);
     if (reading.outcome === 'reject') return { ...EMPTY, text, names, rejection: reading.reason };
     const { turns } = reading;
     const question = reading.reason === 'unknown_names' ? reading.sides : (reading.reason ?? null);

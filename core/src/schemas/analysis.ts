@@ -22,7 +22,7 @@ export const analyseRequestSchema = z.object({
       `must be at most ${LIMITS.conversation} characters`,
     ),
   /** Speaker labels found in the paste: masked for the model, never stored. */
-  names: z.array(requiredText(200)).max(20).optional(),
+  names: z.array(requiredText(200)).max(LIMITS.speakerNames).optional(),
   matchId: idSchema.nullish(),
 });
 export type AnalyseRequest = z.infer<typeof analyseRequestSchema>;
